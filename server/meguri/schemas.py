@@ -1,0 +1,21 @@
+"""Schemas shared by every feature."""
+
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+
+class CamelModel(BaseModel):
+    """A model with snake_case attributes in Python and camelCase keys in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        json_schema_serialization_defaults_required=True,
+        hide_input_in_errors=True,
+    )
+
+
+class ErrorResponse(CamelModel):
+    code: str
+    message: str
