@@ -1,0 +1,41 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// Keeps Node's fetch in UI tests, so that they reach a local server. Expo's needs a device.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      testEnvironment: 'node',
+      transform: expoPreset.transform,
+      // The preset derives the '@/' and '@dev/' aliases from tsconfig.json.
+      moduleNameMapper: expoPreset.moduleNameMapper,
+    },
+    {
+      ...shared,
+      displayName: 'ui',
+      testMatch: ['**/*.test.tsx'],
+      preset: 'jest-expo',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+        '<rootDir>/jest.setup.js',
+      ],
+      transformIgnorePatterns: [
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@gorhom))',
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+      ],
+    },
+  ],
+};
