@@ -9,6 +9,7 @@ from fastapi.openapi.utils import get_openapi
 from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
+from meguri.editions import schemas as edition_schemas
 from meguri.events import schemas as event_schemas
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
@@ -19,6 +20,11 @@ EXTRA_SCHEMAS: list[type[BaseModel]] = [
     event_schemas.ReadyEvent,
     event_schemas.EditionPublishedEvent,
     event_schemas.ChecklistChangedEvent,
+    edition_schemas.DataManifest,
+    edition_schemas.CutsManifest,
+    edition_schemas.ItemsManifest,
+    edition_schemas.CircleRow,
+    edition_schemas.ItemRow,
 ]
 
 

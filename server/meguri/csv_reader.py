@@ -1,0 +1,85 @@
+"""Reads CSV files as the catalog's tools and spreadsheets save them."""
+
+import csv
+import io
+import math
+import re
+import unicodedata
+from collections.abc import Callable, Iterator
+from itertools import islice
+from typing import Literal, NamedTuple
+
+from charset_normalizer import from_bytes
+
+# The checklist format's four encodings, and the UTF-16 of Excel's "Unicode Text".
+ENCODINGS = ["utf_8", "cp932", "euc_jp", "iso2022_jp", "utf_16"]
+DELIMITERS = ",;\t"
+MAX_ROWS_BEFORE_HEADER = 20
+
+# A spreadsheet may add thousands separators and zero decimals: 1000, 1,000, 1 000, 1000.00.
+INTEGER_PATTERN = re.compile(r"([0-9]{1,12}|[1-9][0-9]{0,2}(?:[, ][0-9]{3}){1,3})(?:[.,]0{1,2})?")
+
+CsvErrorReason = Literal["encoding", "header", "quoting"]
+
+
+class CsvError(Exception):
+    def __init__(self, reason: CsvErrorReason, line_number: int | None = None) -> None:
+        super().__init__(reason, line_number)
+        self.reason = reason
+        self.line_number = line_number
+
+
+class CsvRow(NamedTuple):
+    line_number: int
+    fields: list[str]
+
+    def get_field(self, index: int) -> str:
+        """Return the field at `index`, or "" if the row is shorter."""
+        return self.fields[index] if index < len(self.fields) else ""
+
+
+def read_csv_rows(content: bytes, is_header: Callable[[CsvRow], bool]) -> Iterator[CsvRow]:
+    """Yield the header row and then every non-blank row below it.
+
+    The delimiter is the one that splits a row into fields that `is_header` accepts.
+    """
+    # Score the whole file, since one memo may be its only Japanese text, and reject no
+    # encoding for its score alone, since a memo may consist of symbols.
+    match = from_bytes(
+        content, steps=1, chunk_size=len(content), threshold=math.inf, cp_isolation=ENCODINGS
+    ).best()
+    if match is None:
+        raise CsvError("encoding")
+    text = str(match)
+    for delimiter in DELIMITERS:
+        leading_rows = islice(_split_rows(text, delimiter, strict=False), MAX_ROWS_BEFORE_HEADER)
+        header = next(filter(is_header, leading_rows), None)
+        if header is not None:
+            rows = _split_rows(text, delimiter, strict=True)
+            yield from (row for row in rows if row.line_number >= header.line_number)
+            return
+    raise CsvError("header")
+
+
+def normalize_keyword(value: str) -> str:
+    """Fold the width, case and surrounding spaces of a column name or enumerated value."""
+    return unicodedata.normalize("NFKC", value).strip().casefold()
+
+
+def parse_integer(value: str) -> int | None:
+    """Return the non-negative integer in `value`, or None if it holds anything else."""
+    match = INTEGER_PATTERN.fullmatch(normalize_keyword(value))
+    return int(re.sub("[, ]", "", match[1])) if match else None
+
+
+def _split_rows(text: str, delimiter: str, *, strict: bool) -> Iterator[CsvRow]:
+    # newline=None converts CR and CRLF to LF, inside quoted fields too.
+    reader = csv.reader(io.StringIO(text, newline=None), delimiter=delimiter, strict=strict)
+    line_number = 1
+    try:
+        for fields in reader:
+            if any(field.strip() for field in fields):
+                yield CsvRow(line_number, fields)
+            line_number = reader.line_num + 1
+    except csv.Error as error:
+        raise CsvError("quoting", line_number) from error
