@@ -4,8 +4,10 @@ from pathlib import Path
 
 import typer
 
+from meguri.accounts.cli import app as membership_app
 from meguri.commands import exit_on_error
 from meguri.config import DatabaseSettings, load_settings
+from meguri.editions.cli import app as edition_app
 from meguri.migration import upgrade_database
 from meguri.openapi import OPENAPI_PATH, format_openapi_document
 from meguri.routes import router
@@ -15,6 +17,8 @@ database_app = typer.Typer(help="Manage the database schema.", no_args_is_help=T
 openapi_app = typer.Typer(help="Describe the HTTP API.", no_args_is_help=True)
 
 app.add_typer(database_app, name="database")
+app.add_typer(edition_app, name="edition")
+app.add_typer(membership_app, name="membership")
 app.add_typer(openapi_app, name="openapi")
 
 

@@ -8,6 +8,8 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
 
+LogLevel = Literal["INFO", "WARNING", "ERROR"]
+
 
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
@@ -22,7 +24,7 @@ class Settings(DatabaseSettings):
     redis_url: str = Field(default="redis://127.0.0.1:6379/0", repr=False)
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://[^/?#\s]+/?$")
     allowed_redirect_uris: Annotated[list[str], NoDecode] = ["meguri://auth/callback"]
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_level: LogLevel = "INFO"
 
     mail_server: str = "localhost"
     mail_port: int = 587

@@ -11,6 +11,7 @@ from fastapi.responses import JSONResponse, Response
 from kombu.exceptions import OperationalError as BrokerError
 from starlette.exceptions import HTTPException
 
+from meguri.accounts.service import InvalidMailTokenError
 from meguri.accounts.web_sessions import SignInRequiredError
 from meguri.errors import (
     AppError,
@@ -39,7 +40,9 @@ def create_error_response(request: Request, error: AppError) -> Response:
         has_own_text = f"errors.{error.code}" in load_strings()
         fallback_code = "internal_error" if error.status_code >= 500 else "invalid_request"
         code = error.code if has_own_text else fallback_code
-        response = Page(request).render("error.html", status_code=error.status_code, code=code)
+        response = Page(request).render(
+            "error.html", status_code=error.status_code, code=code, path=request.url.path
+        )
     else:
         body = ErrorResponse(code=error.code, message=error.message)
         response = JSONResponse(body.model_dump(), error.status_code)
@@ -55,6 +58,12 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(SignInRequiredError)
     async def redirect_to_sign_in(request: Request, error: SignInRequiredError) -> Response:
         return Page(request).redirect("/account/sign-in")
+
+    @app.exception_handler(InvalidMailTokenError)
+    async def show_expired_link(request: Request, error: InvalidMailTokenError) -> Response:
+        return Page(request).render(
+            "accounts/link_expired.html", status_code=error.status_code, purpose=error.purpose
+        )
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:

@@ -15,7 +15,6 @@ class AuthorizationRequest(BaseModel):
     state: str = Field(min_length=1, max_length=512)
     code_challenge: str = Field(pattern=r"^[A-Za-z0-9_-]{43}$")
     code_challenge_method: Literal["S256"]
-    lang: str | None = None
 
 
 class TokenRequest(CamelModel):

@@ -36,6 +36,11 @@ class Page:
         key = self.settings.secret_key.get_secret_value().encode()
         return hmac.new(key, f"csrf:{self._csrf_nonce}".encode(), "sha256").hexdigest()
 
+    @property
+    def ip_address(self) -> str:
+        """The client's address, which uvicorn takes from X-Forwarded-For of a trusted proxy."""
+        return self.request.client.host if self.request.client else "unknown"
+
     def translate(self, key: str, /, **values: object) -> str:
         return translate(self.language, key, **values)
 
