@@ -1,0 +1,25 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  loading: 'Loading',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  couldNotSave: 'Could not save',
+  couldNotLoad: 'Could not read the data on this phone',
+  noConnection: 'No connection',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your checklist is still saved on this phone.',
+  disclaimer:
+    'Meguri is unofficial. The convention organizers and the catalog operator accept no responsibility for its faults.',
+  tabs: {
+    Circles: 'Circles',
+    Checklist: 'Checklist',
+    Map: 'Map',
+    Search: 'Search',
+    Settings: 'Settings',
+  },
+  unvisitedCount: '{{count, number}} left to visit',
+};

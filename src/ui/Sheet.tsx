@@ -1,0 +1,165 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '@/theme/theme';
+import { durations, radius, spacing } from '@/theme/tokens';
+import { Text } from './Text';
+
+const ANIMATION = { duration: durations.long };
+
+interface Props {
+  isOpen: boolean;
+  /** Called for a drag down, a tap on the backdrop and Android's back button. */
+  onClose: () => void;
+  title: string;
+  /** Leaves `title` to screen readers, for content that has its own heading. */
+  isTitleHidden?: boolean;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that fits its content and scrolls when the content is taller than the screen. */
+export function Sheet(props: Props) {
+  // The props of the last open render keep the content in place while the sheet slides out.
+  const [openProps, setOpenProps] = useState<Props | null>(null);
+  if (props.isOpen && props !== openProps) {
+    setOpenProps(props);
+  }
+
+  useEffect(() => {
+    if (props.isOpen) {
+      return;
+    }
+    const timer = setTimeout(() => setOpenProps(null), ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [props.isOpen]);
+
+  return (
+    openProps && (
+      <Portal>
+        <MountedSheet {...openProps} isOpen={props.isOpen} />
+      </Portal>
+    )
+  );
+}
+
+function MountedSheet({
+  isOpen,
+  onClose,
+  title,
+  isTitleHidden,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current?.expand();
+    } else {
+      sheetRef.current?.close();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        enablePanDownToClose
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        onClose={isOpen ? onClose : undefined}
+        topInset={insets.top + spacing.sm}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            {!isTitleHidden && (
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            )}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function Background() {
+  return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  closing: { pointerEvents: 'none' },
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 10,
+    marginBottom: spacing.md,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+}));

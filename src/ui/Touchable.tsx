@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {
+  Pressable as GesturePressable,
+  type PressableProps as GesturePressableProps,
+} from 'react-native-gesture-handler';
+import { opacities } from '@/theme/tokens';
+
+interface StaticProps {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** A button with the app's pressed and disabled states. */
+export function Touchable({
+  style,
+  ...props
+}: Omit<PressableProps, keyof StaticProps> & StaticProps) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** A Touchable for use inside a pan or swipe gesture, which cancels the press. */
+export function GestureTouchable({
+  style,
+  ...props
+}: Omit<GesturePressableProps, keyof StaticProps> & StaticProps) {
+  return (
+    <GesturePressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});
