@@ -1,0 +1,41 @@
+import type { Services } from '@/services/createServices';
+import { createCatalogStore } from './catalog/store';
+import { createChecklistStore } from './checklist/store';
+import { createChecklistViewStore } from './checklistView/store';
+import { createCircleSheetStore } from './circleSheet/store';
+import { createEditionsStore } from './editions/store';
+import { createMemoDraftsStore } from './memoDrafts/store';
+import { createPreferencesStore } from './preferences/store';
+import { createSessionStore } from './session/store';
+import { createSettingsStore } from './settings/store';
+import { createStartupStore } from './startup/store';
+import { createToastStore } from './toast/store';
+
+export type Stores = ReturnType<typeof createStores>;
+
+export function createStores(services: Services) {
+  const settings = createSettingsStore(services.adapters.keyValueStorage);
+  const preferences = createPreferencesStore(services.adapters.keyValueStorage);
+  const session = createSessionStore();
+  const catalog = createCatalogStore();
+  const editions = createEditionsStore();
+  const checklist = createChecklistStore(
+    services.checklist,
+    preferences,
+    catalog,
+  );
+  const memoDrafts = createMemoDraftsStore(checklist);
+  const stores = {
+    settings,
+    preferences,
+    session,
+    catalog,
+    editions,
+    checklist,
+    memoDrafts,
+    checklistView: createChecklistViewStore(checklist, preferences, catalog),
+    circleSheet: createCircleSheetStore(),
+    toast: createToastStore(),
+  };
+  return { ...stores, startup: createStartupStore(stores) };
+}
