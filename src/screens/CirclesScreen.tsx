@@ -1,0 +1,5 @@
+import { Screen } from '@/ui/Screen';
+
+export function CirclesScreen() {
+  return <Screen>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/ui/Screen';
+
+export function ColorLabelsScreen() {
+  return <Screen>{null}</Screen>;
+}
