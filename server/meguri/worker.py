@@ -5,6 +5,7 @@ from celery.schedules import crontab
 from sqlalchemy.exc import OperationalError
 
 from meguri.accounts.tasks import purge_expired_tokens, send_password_reset_mail, send_sign_up_mail
+from meguri.checklists.uploads import purge_expired_uploads
 from meguri.config import Settings, load_settings
 from meguri.context import Task
 from meguri.editions.publishing import purge_superseded_archives
@@ -14,7 +15,7 @@ from meguri.mail.sender import MailDeliveryError
 from meguri.production import create_production_context
 from meguri.task_queue import create_celery_app, get_task_name
 
-HOURLY_TASKS: list[Task] = [purge_expired_tokens, purge_superseded_archives]
+HOURLY_TASKS: list[Task] = [purge_expired_tokens, purge_superseded_archives, purge_expired_uploads]
 TASKS: list[Task] = [send_sign_up_mail, send_password_reset_mail, run_edition_import, *HOURLY_TASKS]
 
 context = create_production_context(load_settings(Settings))

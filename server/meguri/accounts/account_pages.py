@@ -8,6 +8,7 @@ from fastapi.responses import Response
 from meguri.accounts import service
 from meguri.accounts.sign_in_form import check_sign_in_form, render_sign_in_form
 from meguri.accounts.web_sessions import WebAccountDep, end_web_session, start_web_session
+from meguri.checklists.summaries import summarize_checklists
 from meguri.dependencies import ContextDep, SessionDep
 from meguri.errors import RateLimitedError
 from meguri.web.forms import FormError, FormField, check_fields, render_form
@@ -23,9 +24,15 @@ def redirect_to_account(page: PageDep) -> Response:
 
 @router.get("/account")
 def show_account(
-    page: PageDep, account: WebAccountDep, notice: Literal["created"] | None = None
+    page: PageDep,
+    account: WebAccountDep,
+    session: SessionDep,
+    notice: Literal["created"] | None = None,
 ) -> Response:
-    return page.render("accounts/account.html", account=account, notice=notice)
+    checklists = summarize_checklists(session, account)
+    return page.render(
+        "accounts/account.html", account=account, notice=notice, checklists=checklists
+    )
 
 
 @router.get("/account/sign-in")

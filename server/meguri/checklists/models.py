@@ -9,6 +9,8 @@ from meguri.checklists.schemas import MAX_EXPORT_ID_LENGTH, MAX_MEMO_LENGTH
 from meguri.database import TABLE_OPTIONS, Base
 from meguri.editions.models import EDITION_ID_TYPE
 
+MAX_FILENAME_LENGTH = 255
+
 
 def define_child_table_args() -> Any:
     checklist_reference = ForeignKeyConstraint(
@@ -64,7 +66,7 @@ class ChecklistUpload(Base):
     )
     edition_id: Mapped[str] = mapped_column(ForeignKey("editions.id"), primary_key=True, index=True)
     upload_id: Mapped[str] = mapped_column(String(36))
-    filename: Mapped[str] = mapped_column(String(255))
+    filename: Mapped[str] = mapped_column(String(MAX_FILENAME_LENGTH))
     # Compressed so that the largest upload fits the server's max_allowed_packet.
     compressed_json: Mapped[bytes] = mapped_column(MEDIUMBLOB)
     expires_at: Mapped[datetime] = mapped_column(index=True)

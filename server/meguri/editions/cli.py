@@ -12,6 +12,7 @@ from meguri.commands import exit_on_error, get_app_context
 from meguri.context import AppContext
 from meguri.editions.archive_builder import EditionSources
 from meguri.editions.publishing import ImportResult, import_edition
+from meguri.editions.service import list_editions
 from meguri.editions.tasks import run_edition_import
 
 app = typer.Typer(help="Publish editions.", no_args_is_help=True)
@@ -22,6 +23,14 @@ def define_file_option(help_text: str) -> OptionInfo:
         help=help_text, exists=True, dir_okay=False, resolve_path=True
     )
     return option
+
+
+@app.command("list")
+def print_editions(typer_context: typer.Context) -> None:
+    """Print the ID, title and circle count of each published edition, newest first."""
+    with exit_on_error(), get_app_context(typer_context).create_session() as session:
+        for edition in list_editions(session):
+            typer.echo(f"{edition.id}\t{edition.title}\t{edition.circle_count} circles")
 
 
 @app.command("import")

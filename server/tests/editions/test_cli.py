@@ -2,7 +2,7 @@ from typer.testing import CliRunner
 
 from meguri.cli import app
 from meguri.editions.service import list_editions
-from tests.editions.sources import write_sources
+from tests.editions.sources import publish_edition, write_sources
 
 
 def run_import(context, sources, *options):
@@ -46,3 +46,11 @@ def test_background_import_publishes_through_the_task_queue(context, session, tm
 
     assert "Queued the import" in result.stdout
     assert [edition.id for edition in list_editions(session)] == ["E101"]
+
+
+def test_list_prints_one_line_per_edition(context):
+    publish_edition(context)
+
+    result = CliRunner().invoke(app, ["edition", "list"], obj=context)
+
+    assert result.stdout == "E101\tComic Fair 101\t6 circles\n"

@@ -1,6 +1,7 @@
 {% extends "base.html" %}
 {% import "macros.html" as ui with context %}
 {% block title %}{{ t("accounts.account") }}{% endblock %}
+{% block head %}<link rel="stylesheet" href="/static/checklists.css">{% endblock %}
 {% block content %}
 <h1>{{ t("accounts.account") }}</h1>
 {% if notice %}{{ ui.notice(t("accounts.notice_" ~ notice), "success") }}{% endif %}
@@ -22,7 +23,7 @@
     </div>
   </div>
 </section>
-{% include "checklists/section.html" ignore missing %}
+{% include "checklists/section.html" %}
 <div class="actions">
   <form method="post" action="/account/sign-out">
     {{ ui.csrf_field() }}

@@ -1,0 +1,2 @@
+{% extends "base.html" %}
+{% block head %}<link rel="stylesheet" href="/static/checklists.css">{% endblock %}
