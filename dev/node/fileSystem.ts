@@ -5,10 +5,12 @@ import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { pathToFileURL } from 'node:url';
 import { openPromise as openZip } from 'yauzl';
+import { createSerialQueue } from '@/platform/createSerialQueue';
 import type { FileSystem, UnzipOptions } from '@/platform/types';
 
 export function createNodeFileSystem(directory: string): FileSystem {
   const resolvePath = (path: string) => join(directory, path);
+  const enqueueUnzip = createSerialQueue();
 
   return {
     getUri: path => pathToFileURL(resolvePath(path)).href,
@@ -48,10 +50,12 @@ export function createNodeFileSystem(directory: string): FileSystem {
       return hash.digest('hex');
     },
     unzip: (archivePath, destinationDirectory, options) =>
-      unzip(
-        resolvePath(archivePath),
-        resolvePath(destinationDirectory),
-        options,
+      enqueueUnzip(() =>
+        unzip(
+          resolvePath(archivePath),
+          resolvePath(destinationDirectory),
+          options,
+        ),
       ),
   };
 }
@@ -74,4 +78,5 @@ async function unzip(
     }
     onProgress(archive.entriesRead / archive.entryCount);
   }
+  signal.throwIfAborted();
 }

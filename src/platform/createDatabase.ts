@@ -1,3 +1,4 @@
+import { createSerialQueue } from './createSerialQueue';
 import type { Database, SqlExecutor, SqlValue } from './types';
 
 /** An open SQLite file that runs single statements, with no queue or transaction handling. */
@@ -17,16 +18,13 @@ export async function createDatabase(
 ): Promise<Database> {
   await enableDurableCommits(connection);
 
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
   let isClosed = false;
 
   function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    if (isClosed) {
-      return Promise.reject(new Error('The database connection is closed'));
-    }
-    const result = queueTail.then(operation);
-    queueTail = settle(result);
-    return result;
+    return isClosed
+      ? Promise.reject(new Error('The database connection is closed'))
+      : enqueueOperation(operation);
   }
 
   return {
@@ -79,13 +77,9 @@ async function runTransaction<Result>(
     return result;
   } catch (error) {
     isFinished = true;
-    await settle(lastStatement);
+    await Promise.allSettled([lastStatement]);
     // ROLLBACK fails when SQLite has already rolled back, as it does when the disk is full.
-    await settle(connection.execute('ROLLBACK', []));
+    await Promise.allSettled([connection.execute('ROLLBACK', [])]);
     throw error;
   }
-}
-
-function settle(promise: Promise<unknown>): Promise<unknown> {
-  return Promise.allSettled([promise]);
 }

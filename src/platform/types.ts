@@ -26,7 +26,7 @@ export interface SqlExecutor {
 /** One SQLite connection. Statements and transactions run one at a time, in call order. */
 export interface Database extends SqlExecutor {
   /**
-   * Commits when `work` resolves and rolls back when it rejects.
+   * Commits when `work` resolves, and rolls back when it rejects or any statement fails.
    * `work` must use the executor that it receives: using the connection deadlocks.
    */
   transaction<Result>(
@@ -49,7 +49,7 @@ export interface KeyValueStorage {
 
 export interface UnzipOptions {
   signal: AbortSignal;
-  /** Receives a fraction from 0 to 1, once per archive entry. */
+  /** Receives a fraction from 0 to 1, once per archive entry, and 0 again on a failure. */
   onProgress(fraction: number): void;
 }
 
@@ -68,10 +68,11 @@ export interface FileSystem {
   remove(path: string): Promise<void>;
   /** Moves a file. No file may exist at `destinationPath`. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Appends the bytes of one file to another, which is created when missing. */
+  /** Appends the bytes of one file, which is read into memory, to another, which is created when missing. */
   appendFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Returns the file's SHA-256 in lowercase hexadecimal. */
   computeSha256(path: string): Promise<string>;
+  /** Archives unpack one at a time. After an abort, it rejects once writing has stopped. */
   unzip(
     archivePath: string,
     destinationDirectory: string,
@@ -99,7 +100,7 @@ export interface Downloader {
   download(request: DownloadRequest): Promise<{ status: number }>;
 }
 
-/** Secure storage for one secret. */
+/** Secure storage for one secret. It is never restored from a backup, and on iOS it survives a reinstall. */
 export interface Keychain {
   getSecret(): Promise<string | null>;
   setSecret(secret: string): Promise<void>;
