@@ -204,7 +204,7 @@ async function insertImages(
     }
   }
   let id = 0;
-  for await (const cutImage of renderCuts(listCircles(edition))) {
+  for await (const { png: cutImage } of renderCuts(listCircles(edition))) {
     id++;
     // The catalog omits a cut in two ways: with no row, or with a NULL image.
     if (cutImage !== null || id % 2 === 0) {

@@ -15,7 +15,7 @@ const MAX_ROW_COUNT = 35;
 
 /** From this many tables a day, the venue has the real one's 115 blocks. */
 const FULL_VENUE_MIN_TABLE_COUNT = 5500;
-const FULL_VENUE_TABLE_COUNT = 6250;
+export const FULL_VENUE_TABLE_COUNT = 6250;
 
 /** In venue order. `share` is the hall's fraction of the tables of a small venue. */
 const HALLS = [

@@ -90,3 +90,9 @@ export interface SampleEdition {
   /** Circles that were allotted no space. The import skips them. */
   unplacedCircles: SampleCircle[];
 }
+
+/** PNG images. */
+export interface EditionImages {
+  hallsById: Map<number, Uint8Array>;
+  cutsByCircleId: Map<number, Uint8Array>;
+}

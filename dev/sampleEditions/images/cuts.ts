@@ -18,18 +18,28 @@ const FACE_COUNT = 401;
 /** The number of cuts that are being encoded at once. */
 const BATCH_SIZE = 64;
 
-/** Yields each circle's cut as PNG, or null if it has none. Each face is rendered once. */
+interface RenderedCut {
+  circleId: number;
+  /** Null when the circle has no cut. */
+  png: Buffer | null;
+}
+
+/** Yields the cuts in the order of `circles`. Each face is rendered once. */
 export async function* renderCuts(
   circles: SampleCircle[],
-): AsyncGenerator<Buffer | null> {
+): AsyncGenerator<RenderedCut> {
   const backgrounds = renderBackgrounds(CUT_WIDTH, CUT_HEIGHT - TITLE_HEIGHT);
   const faces = new Map<number, Promise<Image>>();
   const canvas = createCanvas(CUT_WIDTH, CUT_HEIGHT);
   const context = canvas.getContext('2d');
 
-  async function renderCut({ name, cutSeed }: SampleCircle) {
+  async function renderCut({
+    id,
+    name,
+    cutSeed,
+  }: SampleCircle): Promise<RenderedCut> {
     if (cutSeed === null) {
-      return null;
+      return { circleId: id, png: null };
     }
     const faceIndex = cutSeed % FACE_COUNT;
     const pendingFace =
@@ -49,7 +59,7 @@ export async function* renderCuts(
     );
     drawTitle(context, name);
     drawFrame(context);
-    return encodePng(canvas);
+    return { circleId: id, png: await encodePng(canvas) };
   }
 
   for (let start = 0; start < circles.length; start += BATCH_SIZE) {
