@@ -21,7 +21,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
     archive_directory: Path = Path("/var/lib/meguri/archives")
-    redis_url: str = Field(default="redis://127.0.0.1:6379/0", repr=False)
+    redis_url: str = Field(default="redis://127.0.0.1:6379/0", pattern=r"^rediss?://", repr=False)
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://[^/?#\s]+/?$")
     allowed_redirect_uris: Annotated[list[str], NoDecode] = ["meguri://auth/callback"]
     log_level: LogLevel = "INFO"

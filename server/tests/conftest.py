@@ -9,7 +9,7 @@ from meguri.config import Settings
 from meguri.main import create_app
 from meguri.migration import upgrade_database
 from meguri.models import metadata
-from tests.factories import create_account, create_auth_headers
+from tests.factories import SECRET_KEY, create_account, create_auth_headers
 
 DEFAULT_TEST_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/meguri_test"
 
@@ -28,7 +28,7 @@ def database_url():
 def settings(database_url, tmp_path):
     return Settings(
         database_url=database_url,
-        secret_key="test-secret-key-of-32-characters",
+        secret_key=SECRET_KEY,
         archive_directory=tmp_path / "archives",
         public_url="http://testserver",
         allowed_redirect_uris=["meguri://auth/callback"],

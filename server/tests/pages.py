@@ -17,6 +17,11 @@ def submit_form(client, url, data=None, **options):
     return client.post(url, data=fields, headers=BROWSER_HEADERS, **options)
 
 
+def get_link_url(response, text):
+    """Return the target of the link whose text is `text`."""
+    return html.unescape(re.search(f'href="([^"]*)">{text}</a>', response.text).group(1))
+
+
 def get_text(response):
     """Return the text of a page without its markup."""
     return " ".join(html.unescape(re.sub(r"<[^>]+>", " ", response.text)).split())

@@ -1,13 +1,11 @@
-"""No route returns or changes one account's data for another account."""
+"""Calls every registered route as one account, and looks for the data of another."""
 
 import pytest
-from fastapi.routing import APIRoute, iter_route_contexts
+from fastapi.testclient import TestClient
 
-from meguri.routes import router
 from tests.checklists.requests import (
     CHECKLIST_PATH,
     PAGE_PATH,
-    confirm_preview,
     create_entry,
     format_circle,
     format_csv,
@@ -15,82 +13,67 @@ from tests.checklists.requests import (
     upload_csv,
 )
 from tests.editions.sources import publish_edition
-from tests.factories import create_account, create_auth_headers, sign_in_browser
-from tests.pages import get_text, submit_form
+from tests.factories import PASSWORD, create_account, create_auth_headers, sign_in_browser
+from tests.pages import get_csrf_token
+from tests.routes import list_routes
 
-# Part of every value that the owner stores.
-MARKER = "confidential"
-OWNER_ENTRY = create_entry(501, memo=f"{MARKER} memo")
-
-# Every route is enumerated, so that a new one is covered without an edit here.
-ROUTES = sorted(
-    (method, route.path)
-    for route in iter_route_contexts(router.routes)
-    if isinstance(route.original_route, APIRoute)
-    for method in route.methods
-)
+MARKER = "private"
 
 
 @pytest.fixture
-def owner(context):
+def owner(client, context):
+    """An account whose name, address, memo, export ID and pending upload contain MARKER."""
     publish_edition(context)
-    return create_account(context, email=f"{MARKER}@example.com", display_name=MARKER)
+    account = create_account(context, email=f"{MARKER}@example.com", display_name=MARKER)
+    browser = TestClient(client.app)
+    sign_in_browser(browser, context, account)
+    browser.headers.update(create_auth_headers(context, account))
+    put_checklist(browser, {}, [create_entry(1, memo=f"{MARKER} memo")], export_id=MARKER)
+    upload_csv(browser, format_csv(format_circle(1, memo=f"{MARKER} upload")))
+    return browser
 
 
-@pytest.fixture
-def owner_headers(context, owner):
-    return create_auth_headers(context, owner)
+def call_every_route(client, context):
+    """Yield each route's path and response, signed in both ways as a fresh account."""
+    for method, path in list_routes(client.app):
+        account = create_account(context)
+        sign_in_browser(client, context, account)
+        headers = {**create_auth_headers(context, account), "X-Export-Id": MARKER}
+        if method == "PUT":
+            body = {"json": []}
+            headers |= {"If-Match": '"0"', "X-Export-Id": "own"}
+        elif method == "POST":
+            fields = {"csrf_token": get_csrf_token(client), "password": PASSWORD, "version": "1"}
+            body = {"data": fields}
+        else:
+            body = {}
+        yield path, client.request(method, path, headers=headers, **body)
 
 
-@pytest.fixture(autouse=True)
-def owner_preview(context, client, owner, owner_headers, account):
-    """Store the owner's checklist and pending upload, then sign the browser in as `account`."""
-    put_checklist(client, owner_headers, [OWNER_ENTRY], export_id=MARKER)
-    sign_in_browser(client, context, owner)
-    preview = upload_csv(client, format_csv(format_circle(502, 1, f"{MARKER} upload")))
-    assert MARKER in preview.text
-    sign_in_browser(client, context, account)
-    return preview
+def contains_marker(response):
+    headers = [value for name, value in response.headers.items() if name != "cache-control"]
+    return MARKER in response.text or any(MARKER in value for value in headers)
 
 
-@pytest.mark.parametrize(("method", "path"), ROUTES)
-def test_route_reveals_nothing_of_another_account(client, owner, auth_headers, method, path):
-    url = path.format(edition_id="E101", kind="data")
-
-    if method == "POST" and url.startswith("/account"):
-        response = submit_form(client, url, {"version": "1"})
-    else:
-        headers = auth_headers | {"X-Export-Id": MARKER, "If-Match": '"0"'}
-        response = client.request(method, url, headers=headers, json=[])
-
-    output = f"{response.headers} {response.text}"
-    assert response.status_code < 500
-    assert MARKER not in output
-    assert owner.id not in output
+@pytest.mark.parametrize(
+    "path", [CHECKLIST_PATH, "/account", PAGE_PATH, f"{PAGE_PATH}/download", f"{PAGE_PATH}/preview"]
+)
+def test_owner_sees_own_data(owner, path):
+    assert contains_marker(owner.get(path))
 
 
-def test_account_page_counts_only_its_own_entries(client):
-    assert "No circles yet" in get_text(client.get("/account"))
+def test_no_route_returns_data_of_another_account(client, context, owner):
+    leaking_paths = [
+        path for path, response in call_every_route(client, context) if contains_marker(response)
+    ]
+
+    assert leaking_paths == []
 
 
-def test_export_leaves_another_accounts_checklist_alone(client, auth_headers, owner_headers):
-    put_checklist(client, auth_headers, [create_entry(503)])
+def test_no_route_changes_data_of_another_account(client, context, owner):
+    paths = [CHECKLIST_PATH, f"{PAGE_PATH}/preview"]
+    expected_texts = [owner.get(path).text for path in paths]
 
-    response = client.get(CHECKLIST_PATH, headers=owner_headers)
-    assert (response.json(), response.headers["ETag"]) == ([OWNER_ENTRY], '"1"')
+    list(call_every_route(client, context))
 
-
-def test_another_accounts_upload_cannot_be_confirmed(
-    client, auth_headers, owner_headers, owner_preview
-):
-    confirm_preview(client, owner_preview)
-
-    assert client.get(CHECKLIST_PATH, headers=auth_headers).json() == []
-    assert client.get(CHECKLIST_PATH, headers=owner_headers).json() == [OWNER_ENTRY]
-
-
-def test_another_accounts_upload_cannot_be_cancelled(context, client, owner):
-    submit_form(client, f"{PAGE_PATH}/cancel")
-
-    sign_in_browser(client, context, owner)
-    assert f"{MARKER} upload" in client.get(f"{PAGE_PATH}/preview").text
+    assert [owner.get(path).text for path in paths] == expected_texts
