@@ -3,16 +3,14 @@ const expoPreset = require('jest-expo/jest-preset');
 // Keeps Node's fetch in UI tests, so that they reach a local server. Expo's needs a device.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const shared = {
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
-};
+const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/bench'];
 
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 30_000,
   projects: [
     {
-      ...shared,
+      roots,
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
       testEnvironment: 'node',
@@ -21,9 +19,9 @@ module.exports = {
       moduleNameMapper: expoPreset.moduleNameMapper,
     },
     {
-      ...shared,
+      roots,
       displayName: 'ui',
-      testMatch: ['**/*.test.tsx'],
+      testMatch: ['**/*.test.tsx', '**/*.bench.tsx'],
       preset: 'jest-expo',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [

@@ -1,5 +1,10 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream, existsSync } from 'node:fs';
+import {
+  createReadStream,
+  existsSync,
+  mkdirSync,
+  writeFileSync,
+} from 'node:fs';
 import fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -70,11 +75,10 @@ async function unzip(
     signal.throwIfAborted();
     if (!entry.fileName.endsWith('/')) {
       const path = join(destinationDirectory, entry.fileName);
-      await fs.mkdir(dirname(path), { recursive: true });
-      await pipeline(
-        await archive.openReadStreamPromise(entry),
-        createWriteStream(path),
-      );
+      const stream = await archive.openReadStreamPromise(entry);
+      // Synchronous calls cost less than a round trip to the thread pool for each small file.
+      mkdirSync(dirname(path), { recursive: true });
+      writeFileSync(path, Buffer.concat(await stream.toArray()));
     }
     onProgress(archive.entriesRead / archive.entryCount);
   }
