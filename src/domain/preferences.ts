@@ -22,7 +22,12 @@ export const editionPreferencesSchema = z.object({
     .default(DEFAULT_FILTER),
   // Block IDs change between data versions, so the block is stored by its names.
   lastBlock: z
-    .object({ day: z.int(), district: z.string(), code: z.string() })
+    .object({
+      day: z.int(),
+      district: z.string(),
+      hall: z.string(),
+      code: z.string(),
+    })
     .nullable()
     .default(null),
   lastSyncedAt: z.iso.datetime().nullable().default(null),

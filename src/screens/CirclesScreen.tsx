@@ -1,5 +1,12 @@
+import { ToastHost } from '@/components/ToastHost';
+import { BlockBrowser } from '@/sections/circles/BlockBrowser';
 import { Screen } from '@/ui/Screen';
 
 export function CirclesScreen() {
-  return <Screen>{null}</Screen>;
+  return (
+    <Screen>
+      <BlockBrowser />
+      <ToastHost />
+    </Screen>
+  );
 }

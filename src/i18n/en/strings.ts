@@ -1,7 +1,13 @@
 import { catalog } from './catalog';
+import { checklist } from './checklist';
+import { circles } from './circles';
 import { common } from './common';
+import { detail } from './detail';
 
 export const en = {
   catalog,
+  checklist,
+  circles,
   common,
+  detail,
 };
