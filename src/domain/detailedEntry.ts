@@ -36,3 +36,13 @@ export function putEntry(entries: EntryMap, entry: DetailedEntry): EntryMap {
     ? new Map(entries).set(entry.circleId, entry)
     : createEntryMap([...entries.values(), entry]);
 }
+
+/** Returns the price of one of each catalog item and own item, or null when the circle has none. */
+export function getListedTotal({
+  totals,
+  purchases,
+}: DetailedEntry): number | null {
+  const hasItems =
+    totals.hasCatalogItems || purchases.some(({ kind }) => kind === 'own');
+  return hasItems ? totals.newTotal + totals.backTotal + totals.ownTotal : null;
+}

@@ -1,8 +1,6 @@
 import type { Item } from './catalog';
 
 export const MAX_QUANTITY = 99;
-export const MAX_PRICE = 9_999_999;
-export const MAX_ITEM_TITLE_LENGTH = 100;
 
 /** In display order. An 'own' item is one that the user added. */
 const ITEM_KINDS = ['new', 'back', 'own'] as const;
@@ -111,13 +109,4 @@ export function togglePurchased(purchase: Purchase): Purchase {
     quantity: Math.max(purchase.quantity, 1),
     isPurchased: !purchase.isPurchased,
   };
-}
-
-const PRICE_PATTERN = /^[¥\\]?\s*(\d{1,3}(?:,\d{3})+|\d+)\s*(?:円|yen)?$/i;
-
-/** Reads yen as people type it, such as '１，０００円' or '¥1,000'. Returns null for other text and above MAX_PRICE. */
-export function parsePrice(text: string): number | null {
-  const digits = PRICE_PATTERN.exec(text.normalize('NFKC').trim())?.[1];
-  const price = Number(digits?.replaceAll(',', ''));
-  return price <= MAX_PRICE ? price : null;
 }

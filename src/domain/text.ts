@@ -45,3 +45,7 @@ function countCommonPrefix(a: string[], b: string[]): number {
   const mismatchIndex = a.findIndex((value, index) => value !== b[index]);
   return mismatchIndex === -1 ? a.length : mismatchIndex;
 }
+
+export function isWebUrl(text: string): boolean {
+  return /^https?:\/\/\S+$/i.test(text);
+}

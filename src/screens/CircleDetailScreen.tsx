@@ -1,5 +1,17 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RootStackParamList } from '@/navigation/routes';
+import { CircleDetail } from '@/sections/circleDetail/CircleDetail';
 import { Screen } from '@/ui/Screen';
 
-export function CircleDetailScreen() {
-  return <Screen>{null}</Screen>;
+type Props = NativeStackScreenProps<RootStackParamList, 'CircleDetail'>;
+
+export function CircleDetailScreen({ route, navigation }: Props) {
+  return (
+    <Screen>
+      <CircleDetail
+        {...route.params}
+        onStep={circleId => navigation.setParams({ circleId })}
+      />
+    </Screen>
+  );
 }
