@@ -28,6 +28,8 @@ interface Props {
   detail?: ReactNode;
   /** What screen readers say for `detail`. */
   detailLabel?: string;
+  /** Further lines, which `detailLabel` describes too. */
+  children?: ReactNode;
 }
 
 /** A row of the checklist or of search results. A long press opens the color picker. */
@@ -38,6 +40,7 @@ export function CircleRow({
   name,
   detail,
   detailLabel,
+  children,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -103,6 +106,7 @@ export function CircleRow({
               {detail}
             </Text>
           )}
+          {children}
         </View>
       </GestureTouchable>
       {(colorIndex !== null || isVisited) && (

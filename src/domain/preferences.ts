@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { COLOR_INDEXES, DEFAULT_FILTER } from './checklist';
+import { DEFAULT_SEARCH_SCOPES, SEARCH_SCOPES } from './search';
 
 /** Settings of the device, which apply before sign-in too. */
 export const settingsSchema = z.object({
@@ -42,6 +43,7 @@ export const preferencesSchema = z.object({
   selectedEditionId: z.string().nullable().default(null),
   /** Keyed by color index. A missing or empty label shows as "Color N". */
   colorLabels: z.record(z.string(), z.string()).default({}),
+  searchScopes: z.array(z.enum(SEARCH_SCOPES)).default(DEFAULT_SEARCH_SCOPES),
   recentSearches: z.array(z.string()).default([]),
   editions: z.record(z.string(), editionPreferencesSchema).default({}),
 });

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { CircleReference, ColorIndex } from '@/domain/checklist';
 import { formatCircle } from '@/i18n/catalogText';
 import { useServices, useStores } from './appContext';
@@ -58,6 +59,7 @@ export function useCircleActions() {
 
     return {
       openColorPicker: (reference: CircleReference) => {
+        Keyboard.dismiss();
         haptics.playImpact();
         circleSheet.getState().openSheet({ kind: 'color', reference });
       },

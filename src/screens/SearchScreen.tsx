@@ -1,5 +1,10 @@
+import { CircleSearch } from '@/sections/search/CircleSearch';
 import { Screen } from '@/ui/Screen';
 
 export function SearchScreen() {
-  return <Screen>{null}</Screen>;
+  return (
+    <Screen>
+      <CircleSearch />
+    </Screen>
+  );
 }

@@ -1,5 +1,6 @@
 import type { components } from '@/api/generated';
 import { groupBy } from '@/domain/collections';
+import { getItemSearchText } from '@/domain/searchMatch';
 import { foldSearchText } from '@/domain/searchText';
 import type { Database, SqlValue } from '@/platform/types';
 import { insertRows } from '../insertRows';
@@ -48,11 +49,7 @@ function toSearchRows(items: ItemRow[]): SqlValue[][] {
     groupBy(items, item => item.circleId),
     ([circleId, circleItems]) => [
       circleId,
-      foldSearchText(
-        circleItems
-          .map(item => `${item.title}\n${item.format ?? ''}`)
-          .join('\n'),
-      ),
+      foldSearchText(circleItems.map(getItemSearchText).join('\n')),
     ],
   );
 }

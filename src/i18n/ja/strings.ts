@@ -3,6 +3,7 @@ import { checklist } from './checklist';
 import { circles } from './circles';
 import { common } from './common';
 import { detail } from './detail';
+import { search } from './search';
 
 export const ja = {
   catalog,
@@ -10,4 +11,5 @@ export const ja = {
   circles,
   common,
   detail,
+  search,
 };
