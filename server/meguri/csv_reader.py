@@ -6,15 +6,14 @@ import math
 import re
 import unicodedata
 from collections.abc import Callable, Iterator
-from itertools import islice
 from typing import Literal, NamedTuple
 
 from charset_normalizer import from_bytes
 
-# The checklist format's four encodings, and the UTF-16 of Excel's "Unicode Text".
-ENCODINGS = ["utf_8", "cp932", "euc_jp", "iso2022_jp", "utf_16"]
+# Excel's "Unicode Text" and the checklist format's four encodings, strictest first.
+ENCODINGS = ["utf_16", "iso2022_jp", "utf_8", "euc_jp", "cp932"]
 DELIMITERS = ",;\t"
-MAX_ROWS_BEFORE_HEADER = 20
+HEADER_SEARCH_LENGTH = 16_384
 
 # A spreadsheet may add thousands separators and zero decimals: 1000, 1,000, 1 000, 1000.00.
 INTEGER_PATTERN = re.compile(r"([0-9]{1,12}|[1-9][0-9]{0,2}(?:[, ][0-9]{3}){1,3})(?:[.,]0{1,2})?")
@@ -43,16 +42,9 @@ def read_csv_rows(content: bytes, is_header: Callable[[CsvRow], bool]) -> Iterat
 
     The delimiter is the one that splits a row into fields that `is_header` accepts.
     """
-    # Score the whole file, since one memo may be its only Japanese text, and reject no
-    # encoding for its score alone, since a memo may consist of symbols.
-    match = from_bytes(
-        content, steps=1, chunk_size=len(content), threshold=math.inf, cp_isolation=ENCODINGS
-    ).best()
-    if match is None:
-        raise CsvError("encoding")
-    text = str(match)
+    text = _decode_text(content)
     for delimiter in DELIMITERS:
-        leading_rows = islice(_split_rows(text, delimiter, strict=False), MAX_ROWS_BEFORE_HEADER)
+        leading_rows = _split_rows(text[:HEADER_SEARCH_LENGTH], delimiter, strict=False)
         header = next(filter(is_header, leading_rows), None)
         if header is not None:
             rows = _split_rows(text, delimiter, strict=True)
@@ -72,13 +64,24 @@ def parse_integer(value: str) -> int | None:
     return int(re.sub("[, ]", "", match[1])) if match else None
 
 
+def _decode_text(content: bytes) -> str:
+    # The library's ranking by how natural the text looks misreads a short memo of symbols, so
+    # every encoding that decodes the whole file is kept and the strictest one wins.
+    matches = from_bytes(
+        content, steps=1, chunk_size=len(content), threshold=math.inf, cp_isolation=ENCODINGS
+    )
+    if not matches:
+        raise CsvError("encoding")
+    return str(min(matches, key=lambda match: ENCODINGS.index(match.encoding)))
+
+
 def _split_rows(text: str, delimiter: str, *, strict: bool) -> Iterator[CsvRow]:
     # newline=None converts CR and CRLF to LF, inside quoted fields too.
     reader = csv.reader(io.StringIO(text, newline=None), delimiter=delimiter, strict=strict)
     line_number = 1
     try:
         for fields in reader:
-            if any(field.strip() for field in fields):
+            if "".join(fields).strip():
                 yield CsvRow(line_number, fields)
             line_number = reader.line_num + 1
     except csv.Error as error:

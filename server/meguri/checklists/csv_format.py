@@ -33,6 +33,9 @@ HEADER_FORMAT, HEADER_EDITION, HEADER_PROGRAM = 1, 2, 4
 CIRCLE_ID, CIRCLE_COLOR, CIRCLE_NAME, CIRCLE_MEMO = 1, 2, 10, 17
 UNKNOWN_NAME, UNKNOWN_MEMO = 1, 4
 
+# Records that hold no circle. A row of any other unexpected type gets a notice.
+IGNORED_RECORD_TYPES = {"header", "color", "lastselect", "macprintinfo"}
+
 WEEKDAYS = "月火水木金土日"
 # The catalog writes Latin block codes full-width.
 FULL_WIDTH_LETTERS = {code: code + 0xFEE0 for code in range(ord("A"), ord("z") + 1)}
@@ -40,7 +43,9 @@ FULL_WIDTH_LETTERS = {code: code + 0xFEE0 for code in range(ord("A"), ord("z") +
 FORMULA_PATTERN = re.compile(r"['\s]*[=+\-@＝＋－＠]")
 
 ChecklistCsvErrorReason = CsvErrorReason | Literal["edition", "circle_id", "color", "row_count"]
-NoticeKind = Literal["unknown_circle", "duplicate", "long_memo", "memo_only", "high_color"]
+NoticeKind = Literal[
+    "unknown_circle", "duplicate", "long_memo", "memo_only", "high_color", "other_record"
+]
 
 
 class ChecklistCsvError(Exception):
@@ -65,7 +70,7 @@ class CsvNotice(BaseModel):
 
     kind: NoticeKind
     line_number: int
-    circle_name: str
+    circle_name: str = ""
     circle_id: int | None = None
     color_index: int | None = None
     dropped_text: str = ""
@@ -89,15 +94,19 @@ def parse_checklist_csv(content: bytes) -> ChecklistCsv:
         record_count = 0
         for row in rows:
             record_type = normalize_keyword(row.fields[0])
+            if record_type == "header" and _parse_edition_number(row) != edition_number:
+                raise ChecklistCsvError("edition", row.line_number, row.get_field(HEADER_EDITION))
+            if record_type in IGNORED_RECORD_TYPES:
+                continue
+            record_count += 1
+            if record_count > MAX_ENTRY_COUNT:
+                raise ChecklistCsvError("row_count", row.line_number)
             if record_type == "circle":
                 _add_circle(_unescape_row(row) if is_escaped else row, entries, notices)
             elif record_type == "unknown":
                 notices.append(_create_unknown_notice(row))
-            elif record_type == "header" and _parse_edition_number(row) != edition_number:
-                raise ChecklistCsvError("edition", row.line_number, row.get_field(HEADER_EDITION))
-            record_count += record_type in ("circle", "unknown")
-            if record_count > MAX_ENTRY_COUNT:
-                raise ChecklistCsvError("row_count", row.line_number)
+            else:
+                notices.append(_create_other_record_notice(row))
     except CsvError as error:
         raise ChecklistCsvError(error.reason, error.line_number) from error
     return ChecklistCsv(
@@ -181,6 +190,11 @@ def _create_unknown_notice(row: CsvRow) -> CsvNotice:
         circle_name=row.get_field(UNKNOWN_NAME).strip(),
         dropped_text=row.get_field(UNKNOWN_MEMO),
     )
+
+
+def _create_other_record_notice(row: CsvRow) -> CsvNotice:
+    text = ", ".join(field for field in row.fields if field.strip())
+    return CsvNotice(kind="other_record", line_number=row.line_number, dropped_text=text)
 
 
 def _describe_circle(located: LocatedCircle) -> dict[int, object]:

@@ -15,6 +15,7 @@
 .color-counts { display: flex; flex-wrap: wrap; gap: 8px; padding: 4px 0 0; list-style: none; }
 .color-counts li { display: flex; align-items: center; gap: 6px; padding: 4px 12px 4px 4px; border-radius: 18px; background: var(--fill); font-weight: 600; }
 
+.download-link { padding-inline: 8px; }
 .upload-form { display: flex; flex-wrap: wrap; align-items: end; gap: 8px; }
 .upload-form .field { flex: 99 1 18rem; min-width: 0; }
 .upload-form > .button { flex: 1 1 auto; width: auto; }
@@ -50,5 +51,5 @@
 .row-group[open] summary .icon { rotate: 90deg; }
 
 .confirmation-bar { position: sticky; bottom: 0; display: flex; gap: 8px; margin: 0 -16px; padding: 12px 16px; border-top: 1px solid var(--border); background: var(--background); }
-.confirmation-bar > .button { flex: 1 1 auto; width: auto; }
-.confirmation-bar > .button.primary { flex-grow: 3; }
+.confirmation-bar > .button { flex: 1 0 auto; width: auto; padding-inline: 12px; }
+.confirmation-bar > .button.primary { flex: 3 1 auto; }

@@ -35,6 +35,11 @@ def test_one_japanese_memo_in_a_long_ascii_file(encoding):
     assert parse_entries(content)[-1] == (501, 1, "新刊")
 
 
+@pytest.mark.parametrize("memo", ["←`", "㈱✨✨", "ωaaa", "café"])
+def test_utf_8_memo_that_is_also_valid_in_another_encoding(memo):
+    assert parse_entries(format_csv(format_circle(501, 1, memo))) == [(501, 1, memo)]
+
+
 def test_windows_only_characters():
     content = format_csv(format_circle(501, 1, "①髙橋さんの分"), encoding="cp932")
 
@@ -52,6 +57,13 @@ def test_other_record_types_are_ignored():
     content = format_csv("Color,1,4a94ff,4a94ff,必須", "LastSelect,1,501", "MacPrintInfo,x")
 
     assert (parse_entries(content), parse_notices(content)) == ([], [])
+
+
+def test_row_of_an_unexpected_type_gives_only_a_notice():
+    content = format_csv("Circel,501,1,,")
+
+    assert parse_entries(content) == []
+    assert parse_notices(content) == [("other_record", 2, "Circel, 501, 1")]
 
 
 def test_circle_with_no_space_is_an_entry():

@@ -119,9 +119,10 @@ def test_empty_memo_in_the_file_keeps_the_current_memo(client, auth_headers):
         (format_circle(502, 0, "memo"), "Memo-only rows"),
         (format_circle(502, 12), "黒猫郵便局 Line 2 · Color 12"),
         (format_circle(502, 1, "x" * 500 + "rest"), "黒猫郵便局 Line 2 Not imported rest"),
+        ("Circel,502,1", "skipped. 1 Line 2 Not imported Circel, 502, 1"),
         (format_circle(999, name="未掲載"), "未掲載 Not in the current catalog data"),
     ],
-    ids=["replaced", "unknown", "memo-only", "high-color", "long-memo", "not-in-data"],
+    ids=["replaced", "unknown", "memo-only", "high-color", "long-memo", "typo", "not-in-data"],
 )
 def test_preview_lists_what_is_not_imported_as_written(client, auth_headers, row, expected):
     put_checklist(client, auth_headers, [create_entry(501, memo="mine")])

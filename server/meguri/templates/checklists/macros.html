@@ -24,8 +24,8 @@
 {% endmacro %}
 
 {% macro download_links(edition) %}
-<a class="button" href="/account/checklists/{{ edition.id }}/download">{{ ui.icon("download") }}{{ t("checklists.download") }}</a>
-<a class="button" href="/account/checklists/{{ edition.id }}/download?excel=true">{{ ui.icon("download") }}{{ t("checklists.download_for_excel") }}</a>
+<a class="button download-link" href="/account/checklists/{{ edition.id }}/download">{{ ui.icon("download") }}{{ t("checklists.download") }}</a>
+<a class="button download-link" href="/account/checklists/{{ edition.id }}/download?excel=true">{{ ui.icon("download") }}{{ t("checklists.download_for_excel") }}</a>
 {% endmacro %}
 
 {# `located` is none if the catalog data lacks the circle. `name` then stands in for its name. #}
@@ -42,8 +42,8 @@
       <span class="caption">{{ t("checklists.day", day=circle.day) }}</span>
     </p>
     <p class="circle-name" lang="ja">{{ circle.name }}</p>
-    {% else %}
-    <p class="circle-name">{{ name or (t("checklists.circle_id", id=circle_id) if circle_id else t("checklists.unnamed")) }}</p>
+    {% elif name or circle_id %}
+    <p class="circle-name">{{ name or t("checklists.circle_id", id=circle_id) }}</p>
     {% if circle_id and scope.account.is_paid_member %}<p class="caption">{{ t("checklists.not_in_catalog") }}</p>{% endif %}
     {% endif %}
     {{ caller() }}

@@ -58,7 +58,7 @@
 <section class="stack tight">
   <h2>{{ t("checklists.review_title") }}</h2>
   {% call(change) group("replaced_memo", replacements, replacements | length <= 10) %}{{ change_row(change) }}{% endcall %}
-  {% for kind in ["unknown_circle", "long_memo", "duplicate", "memo_only", "high_color"] %}
+  {% for kind in ["unknown_circle", "long_memo", "duplicate", "memo_only", "high_color", "other_record"] %}
   {% set notices = preview.checklist_csv.notices | selectattr("kind", "eq", kind) | list %}
   {% call(notice) group(kind, notices, notices | length <= 10) %}
   {% call parts.circle_row(none, notice.circle_id, circles.get(notice.circle_id), notice.circle_name) %}
