@@ -27,21 +27,34 @@ export function createServerCommand(
   };
 }
 
-export function createServeCommand(
-  storage: ServerStorage,
-  options: { host: string; port: number; previewOrigins: string[] },
-): Command {
-  return createServerCommand(storage, [
-    'serve',
+export interface ListenOptions {
+  host: string;
+  port: number;
+  previewOrigins: string[];
+}
+
+/** The real server and the stand-in server take the same arguments. */
+export function formatListenOptions(options: ListenOptions): string[] {
+  return [
     `--host=${options.host}`,
     `--port=${options.port}`,
     ...options.previewOrigins.map(origin => `--preview-origin=${origin}`),
+  ];
+}
+
+export function createServeCommand(
+  storage: ServerStorage,
+  options: ListenOptions,
+): Command {
+  return createServerCommand(storage, [
+    'serve',
+    ...formatListenOptions(options),
   ]);
 }
 
 function createMissingPackagesError(cause?: unknown): SetupError {
   return new SetupError(
-    "The server's Python packages are missing. Run `poetry -C server install`.",
+    "The server's Python packages are missing. Run `poetry -C server install --compile`.",
     { cause },
   );
 }

@@ -19,6 +19,13 @@ export interface Command {
   env?: Record<string, string>;
 }
 
+export function createTsxCommand(scriptPath: string, args: string[]): Command {
+  return {
+    file: process.execPath,
+    args: ['--import=tsx', scriptPath, ...args],
+  };
+}
+
 export function getSpawnOptions(command: Command) {
   return { cwd: ROOT_DIRECTORY, env: { ...process.env, ...command.env } };
 }

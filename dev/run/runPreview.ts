@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 
 import { createMetroRouter, startPreviewServer } from '../preview/server';
 import testLogins from '../testLogins.json';
+import type { ListenOptions } from './apiServer';
 import { createExpoCommand } from './expo';
 import {
   assertPortFree,
@@ -15,14 +16,8 @@ import {
 
 const DEFAULT_PORTS = { API_PORT: 8000, METRO_PORT: 8081, PREVIEW_PORT: 8080 };
 
-export interface ApiOptions {
-  host: string;
-  port: number;
-  previewOrigins: string[];
-}
-
 /** Prepares the data of an API server, and returns the command that starts it. */
-type PrepareApi = (options: ApiOptions) => Promise<Command>;
+type PrepareApi = (options: ListenOptions) => Command | Promise<Command>;
 
 const children: ChildProcess[] = [];
 

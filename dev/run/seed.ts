@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { createServerCommand, type ServerStorage } from './apiServer';
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
-import { runCommand } from './processes';
+import { createTsxCommand, runCommand } from './processes';
 
 const EDITION_NUMBERS = [100, 101];
 
@@ -41,7 +41,7 @@ async function saveFingerprint(directory: string, fingerprint: string) {
 }
 
 /** The sample editions in the catalog's source format. */
-export const SAMPLE_DIRECTORY = path.join(DATA_DIRECTORY, 'samples');
+const SAMPLE_DIRECTORY = path.join(DATA_DIRECTORY, 'samples');
 
 /** Generates the sample editions unless they are current, and returns their fingerprint. */
 async function generateSampleEditions(): Promise<string> {
@@ -53,15 +53,12 @@ async function generateSampleEditions(): Promise<string> {
   await rm(SAMPLE_DIRECTORY, { recursive: true, force: true });
   await Promise.all(
     EDITION_NUMBERS.map(editionNumber =>
-      runCommand({
-        file: process.execPath,
-        args: [
-          require.resolve('tsx/cli'),
-          'dev/sampleEditions/cli.ts',
+      runCommand(
+        createTsxCommand('dev/sampleEditions/cli.ts', [
           `--output-directory=${SAMPLE_DIRECTORY}`,
           `--edition=${editionNumber}`,
-        ],
-      }),
+        ]),
+      ),
     ),
   );
   await saveFingerprint(SAMPLE_DIRECTORY, fingerprint);
