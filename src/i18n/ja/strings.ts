@@ -3,13 +3,21 @@ import { checklist } from './checklist';
 import { circles } from './circles';
 import { common } from './common';
 import { detail } from './detail';
+import { map } from './map';
 import { search } from './search';
+import { failures, signIn } from './session';
+import { downloads, settings } from './settings';
 
 export const ja = {
   catalog,
   checklist,
   circles,
   common,
+  downloads,
+  failures,
+  settings,
+  signIn,
   detail,
+  map,
   search,
 };

@@ -1,0 +1,186 @@
+import { clamp, getCenter, type Point, type Rect, type Size } from './geometry';
+
+// Each zoom level is the size of a table on screen, in dp.
+export const DEFAULT_TABLE_DP = 48;
+export const MAX_TABLE_DP = 132;
+/** Between these sizes, color marks fade into cuts. */
+export const CUT_FADE_TABLE_DP = { start: 18, end: 22 };
+
+/** Markers mount this factor before they fade in, so that a pinch finds them ready. */
+const PRELOAD_FACTOR = 1.2;
+const ZOOM_STEP = 2;
+const FIT_MARGIN_DP = 12;
+const TILE_DP = 320;
+
+/** A point of the hall image appears on screen at `point * scale + { x, y }`. */
+export interface Viewport extends Point {
+  scale: number;
+}
+
+/** What limits a viewport. */
+export interface ViewportBounds {
+  /** In pixels of the hall image. */
+  hallSize: Size;
+  tableSize: number;
+  /** In dp: the whole map view. */
+  viewSize: Size;
+  /** In dp: the part of the view that no control covers. */
+  frame: Rect;
+}
+
+/** Which markers to mount. It changes only when the viewport crosses a tile or a zoom level. */
+export interface RenderWindow {
+  hasMarks: boolean;
+  /** The pixels of the hall image to draw cuts for. Null while zoomed too far out for cuts. */
+  cutRegion: Rect | null;
+  /** The dp per image pixel at which cuts are rasterized. */
+  resolution: number;
+}
+
+export function toHallPoint(viewport: Viewport, screenPoint: Point): Point {
+  'worklet';
+  return {
+    x: (screenPoint.x - viewport.x) / viewport.scale,
+    y: (screenPoint.y - viewport.y) / viewport.scale,
+  };
+}
+
+export function getDefaultScale({ tableSize }: ViewportBounds): number {
+  'worklet';
+  return DEFAULT_TABLE_DP / tableSize;
+}
+
+/** Returns the scale that shows the whole hall, which is also the minimum. */
+export function getFitScale(bounds: ViewportBounds): number {
+  'worklet';
+  const { hallSize, frame } = bounds;
+  return Math.min(
+    (frame.width - 2 * FIT_MARGIN_DP) / hallSize.width,
+    (frame.height - 2 * FIT_MARGIN_DP) / hallSize.height,
+    getDefaultScale(bounds),
+  );
+}
+
+export function getMaxScale({ tableSize }: ViewportBounds): number {
+  'worklet';
+  return MAX_TABLE_DP / tableSize;
+}
+
+/** Returns the ranges of `x` and `y` that keep the hall under the frame's center, so that any space can be centered. */
+export function getPanLimits(
+  scale: number,
+  { hallSize, frame }: ViewportBounds,
+): Record<keyof Point, [number, number]> {
+  'worklet';
+  const center = getCenter(frame);
+  return {
+    x: [center.x - hallSize.width * scale, center.x],
+    y: [center.y - hallSize.height * scale, center.y],
+  };
+}
+
+/** Returns the allowed viewport that is closest to showing `hallPoint` at `screenPoint`. */
+export function alignViewport(
+  hallPoint: Point,
+  screenPoint: Point,
+  requestedScale: number,
+  bounds: ViewportBounds,
+): Viewport {
+  'worklet';
+  const scale = clamp(requestedScale, getFitScale(bounds), getMaxScale(bounds));
+  const limits = getPanLimits(scale, bounds);
+  return {
+    x: clamp(screenPoint.x - hallPoint.x * scale, limits.x[0], limits.x[1]),
+    y: clamp(screenPoint.y - hallPoint.y * scale, limits.y[0], limits.y[1]),
+    scale,
+  };
+}
+
+export function centerViewport(
+  hallPoint: Point,
+  scale: number,
+  bounds: ViewportBounds,
+): Viewport {
+  'worklet';
+  return alignViewport(hallPoint, getCenter(bounds.frame), scale, bounds);
+}
+
+export function fitViewport(bounds: ViewportBounds): Viewport {
+  'worklet';
+  const hallCenter = getCenter({ x: 0, y: 0, ...bounds.hallSize });
+  return centerViewport(hallCenter, getFitScale(bounds), bounds);
+}
+
+export function panViewport(
+  viewport: Viewport,
+  offset: Point,
+  bounds: ViewportBounds,
+): Viewport {
+  'worklet';
+  const origin = { x: viewport.x + offset.x, y: viewport.y + offset.y };
+  return alignViewport({ x: 0, y: 0 }, origin, viewport.scale, bounds);
+}
+
+/** Changes the scale, and keeps what is under `focalPoint` in place. */
+export function zoomViewport(
+  viewport: Viewport,
+  focalPoint: Point,
+  scale: number,
+  bounds: ViewportBounds,
+): Viewport {
+  'worklet';
+  const hallPoint = toHallPoint(viewport, focalPoint);
+  return alignViewport(hallPoint, focalPoint, scale, bounds);
+}
+
+/** Returns the scale after a tap that zooms in: at least the default, at which targets can be tapped. */
+export function getZoomedInScale(
+  scale: number,
+  bounds: ViewportBounds,
+): number {
+  'worklet';
+  return Math.max(scale * ZOOM_STEP, getDefaultScale(bounds));
+}
+
+/** A double tap zooms in, and at the maximum returns to the default. */
+export function getDoubleTapScale(
+  scale: number,
+  bounds: ViewportBounds,
+): number {
+  'worklet';
+  return scale >= getMaxScale(bounds)
+    ? getDefaultScale(bounds)
+    : getZoomedInScale(scale, bounds);
+}
+
+/**
+ * Tiles shrink as the resolution grows, so the mounted cuts take about the same memory at every zoom.
+ */
+export function getRenderWindow(
+  viewport: Viewport,
+  bounds: ViewportBounds,
+): RenderWindow {
+  'worklet';
+  const { tableSize, viewSize } = bounds;
+  const tableDp = viewport.scale * tableSize;
+  const hasMarks = tableDp < CUT_FADE_TABLE_DP.end * PRELOAD_FACTOR;
+  if (tableDp < CUT_FADE_TABLE_DP.start / PRELOAD_FACTOR) {
+    return { hasMarks, cutRegion: null, resolution: 0 };
+  }
+  const maxScale = getMaxScale(bounds);
+  const level = Math.floor(Math.log2(maxScale / viewport.scale));
+  const resolution = maxScale / 2 ** Math.max(level, 0);
+  const tileSize = TILE_DP / resolution;
+  const start = toHallPoint(viewport, { x: 0, y: 0 });
+  const end = toHallPoint(viewport, { x: viewSize.width, y: viewSize.height });
+  // The region extends at least half a tile beyond each edge of the view.
+  const x = (Math.round(start.x / tileSize) - 1) * tileSize;
+  const y = (Math.round(start.y / tileSize) - 1) * tileSize;
+  const cutRegion = {
+    x,
+    y,
+    width: (Math.round(end.x / tileSize) + 1) * tileSize - x,
+    height: (Math.round(end.y / tileSize) + 1) * tileSize - y,
+  };
+  return { hasMarks, cutRegion, resolution };
+}
