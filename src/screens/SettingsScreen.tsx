@@ -1,5 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ToastHost } from '@/components/ToastHost';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { AboutSection } from '@/sections/settings/AboutSection';
+import { AccessPromptSheet } from '@/sections/settings/AccessPromptSheet';
+import { AccountSection } from '@/sections/settings/AccountSection';
+import { ColorLabelsRow } from '@/sections/settings/ColorLabelsRow';
+import { DisplaySection } from '@/sections/settings/DisplaySection';
+import { EditionSection } from '@/sections/settings/EditionSection';
+import { spacing } from '@/theme/tokens';
 import { Screen } from '@/ui/Screen';
+import { ScreenTitle } from '@/ui/ScreenTitle';
 
 export function SettingsScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  useLiveUpdates();
+  return (
+    <Screen>
+      <ScreenTitle title={t('common.tabs.Settings')} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <EditionSection />
+        <ColorLabelsRow />
+        <DisplaySection />
+        <AccountSection />
+        <AboutSection />
+      </ScrollView>
+      <ToastHost />
+      <AccessPromptSheet />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    gap: 20,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+});

@@ -3,7 +3,9 @@ import { createCatalogStore } from './catalog/store';
 import { createChecklistStore } from './checklist/store';
 import { createChecklistViewStore } from './checklistView/store';
 import { createCircleSheetStore } from './circleSheet/store';
+import { createDownloadsStore } from './downloads/store';
 import { createEditionsStore } from './editions/store';
+import { createLiveUpdatesStore } from './liveUpdates/store';
 import { createMemoDraftsStore } from './memoDrafts/store';
 import { createPreferencesStore } from './preferences/store';
 import { createSessionStore } from './session/store';
@@ -16,9 +18,13 @@ export type Stores = ReturnType<typeof createStores>;
 export function createStores(services: Services) {
   const settings = createSettingsStore(services.adapters.keyValueStorage);
   const preferences = createPreferencesStore(services.adapters.keyValueStorage);
-  const session = createSessionStore();
+  const session = createSessionStore(services.session);
   const catalog = createCatalogStore();
-  const editions = createEditionsStore();
+  const editions = createEditionsStore(services, {
+    session,
+    preferences,
+    catalog,
+  });
   const checklist = createChecklistStore(
     services.checklist,
     preferences,
@@ -31,6 +37,12 @@ export function createStores(services: Services) {
     session,
     catalog,
     editions,
+    downloads: createDownloadsStore(services, session, editions),
+    liveUpdates: createLiveUpdatesStore(
+      services.liveUpdates,
+      session,
+      editions,
+    ),
     checklist,
     memoDrafts,
     checklistView: createChecklistViewStore(checklist, preferences, catalog),

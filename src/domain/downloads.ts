@@ -1,0 +1,82 @@
+import {
+  getInstalledArchive,
+  type ArchiveInfo,
+  type ArchiveKind,
+  type Installation,
+} from './editions';
+
+export type DownloadFailure =
+  | { reason: 'notEnoughStorage'; requiredBytes: number }
+  | {
+      reason:
+        | 'offline'
+        | 'invalidReply'
+        | 'unauthorized'
+        | 'membershipRequired'
+        | 'notFound'
+        | 'preconditionFailed'
+        | 'serverError'
+        | 'storage'
+        | 'corruptArchive'
+        | 'unsupportedFormat';
+    };
+
+export type DownloadProgress =
+  | { state: 'downloading'; bytesDone: number; bytesTotal: number }
+  | { state: 'unpacking'; fraction: number };
+
+/** An unfinished download. An archive without a job is idle or Ready. */
+export type DownloadJob =
+  | DownloadProgress
+  /** Interrupted by an app kill or a sign-out. */
+  | { state: 'paused'; bytesDone: number }
+  | { state: 'failed'; bytesDone: number; failure: DownloadFailure }
+  | { state: 'cancelled' };
+
+export type ArchiveStatus =
+  | DownloadJob
+  | { state: 'idle' | 'requiresData' | 'ready' | 'outdated' | 'unreadable' };
+
+export function getJobKey(editionId: string, kind: ArchiveKind): string {
+  return `${editionId}.${kind}`;
+}
+
+interface ArchiveFacts {
+  archive: ArchiveInfo;
+  job: DownloadJob | undefined;
+  installation: Installation | undefined;
+  isUnreadable: boolean;
+  /** True for cuts and items while catalog data is not Ready. */
+  isBlocked: boolean;
+}
+
+/** Returns what an archive's row shows. */
+export function getArchiveStatus(facts: ArchiveFacts): ArchiveStatus {
+  const { archive, job, installation } = facts;
+  if (facts.isBlocked && !installation) {
+    return { state: 'requiresData' };
+  }
+  if (job && !(installation && job.state === 'cancelled')) {
+    return job;
+  }
+  if (!installation) {
+    return { state: 'idle' };
+  }
+  if (facts.isUnreadable) {
+    return { state: 'unreadable' };
+  }
+  const isCurrent =
+    getInstalledArchive(installation).version === archive.version;
+  return { state: isCurrent || facts.isBlocked ? 'ready' : 'outdated' };
+}
+
+/** Returns the free space that the rest of a download and its install need at their peak. */
+export function getRequiredBytes(
+  kind: ArchiveKind,
+  { size, unpackedSize }: ArchiveInfo,
+  bytesDone: number,
+): number {
+  // JSON pages are removed only after the database built from them is complete.
+  const databaseSize = kind === 'cuts' ? 0 : unpackedSize;
+  return Math.max(size - bytesDone, 0) + unpackedSize + databaseSize;
+}
