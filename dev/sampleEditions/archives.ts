@@ -81,9 +81,13 @@ function listDataFiles(
   const maps = areas.map(({ id, mapImagePath }) => {
     const hall = hallsByAreaId.get(id);
     const image = hall && images?.hallsById.get(hall.id);
-    return [mapImagePath, image ?? PLACEHOLDER_PNG];
+    return [mapImagePath, image ?? PLACEHOLDER_PNG] as const;
   });
-  return Object.fromEntries([['manifest.json', manifest], ...pages, ...maps]);
+  return {
+    'manifest.json': manifest,
+    ...Object.fromEntries(pages),
+    ...Object.fromEntries(maps),
+  };
 }
 
 function listCutFiles(
@@ -91,18 +95,22 @@ function listCutFiles(
   { circles }: EditionRows,
   { images, cutPaddingSize = 0 }: ArchiveOptions,
 ): ArchiveFiles {
-  const cuts = circles
-    .filter(circle => circle.cutPath !== null)
-    .map(({ id, cutPath }) => [
-      cutPath,
-      images?.cutsByCircleId.get(id) ??
-        createPlaceholderCut(id, cutPaddingSize),
-    ]);
+  const cuts = circles.flatMap(({ id, cutPath }): [string, Uint8Array][] =>
+    cutPath === null
+      ? []
+      : [
+          [
+            cutPath,
+            images?.cutsByCircleId.get(id) ??
+              createPlaceholderCut(id, cutPaddingSize),
+          ],
+        ],
+  );
   const manifest: Schemas['CutsManifest'] = {
     ...header,
     cutCount: cuts.length,
   };
-  return Object.fromEntries([['manifest.json', manifest], ...cuts]);
+  return { 'manifest.json': manifest, ...Object.fromEntries(cuts) };
 }
 
 function listItemFiles(
@@ -115,7 +123,7 @@ function listItemFiles(
     itemCount: items.length,
     pageCount: pages.length,
   };
-  return Object.fromEntries([['manifest.json', manifest], ...pages]);
+  return { 'manifest.json': manifest, ...Object.fromEntries(pages) };
 }
 
 function listPages(directory: string, rows: object[]): [string, object[]][] {

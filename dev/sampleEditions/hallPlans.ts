@@ -1,3 +1,5 @@
+import { TextDecoder } from 'node:util';
+
 export interface HallPlan {
   district: string;
   hallNumbers: number[];
@@ -41,7 +43,8 @@ const HALLS = [
     codes:
       'あいうえおかきくけこさしすせそたちつてとなにぬねのはひふへほまみむめ',
     share: 0.22,
-    fullSize: { rowCount: 21, aisleWidth: AISLE_WIDTH },
+    // No real hall image is wider than 4680 pixels.
+    fullSize: { rowCount: 21, aisleWidth: 52 },
   },
   {
     district: '南',
@@ -62,7 +65,6 @@ const EXTRA_HALL_BLOCK_COUNT = 38;
 const EXTRA_HALL_ROW_COUNT = 45;
 const EXTRA_HALL_TABLE_COUNT =
   (EXTRA_HALL_BLOCK_COUNT - 1) * EXTRA_HALL_ROW_COUNT * 2;
-const FIRST_EXTRA_CODE_POINT = 0x5000;
 
 const DISTRICT_ORDER = '東西南';
 
@@ -116,11 +118,20 @@ function planExtraHalls(hallCount: number): HallPlan[] {
     district: hall.district,
     hallNumbers: [hall.number],
     blockCodes: Array.from({ length: EXTRA_HALL_BLOCK_COUNT }, (_, index) =>
-      String.fromCodePoint(
-        FIRST_EXTRA_CODE_POINT + hallIndex * EXTRA_HALL_BLOCK_COUNT + index,
-      ),
+      getCommonKanji(hallIndex * EXTRA_HALL_BLOCK_COUNT + index),
     ),
     rowCount: EXTRA_HALL_ROW_COUNT,
     aisleWidth: AISLE_WIDTH,
   }));
+}
+
+/** Returns kanji number `index` of JIS level 1, which every Japanese font covers. */
+function getCommonKanji(index: number): string {
+  const rowLength = 94;
+  return new TextDecoder('euc-jp').decode(
+    Uint8Array.of(
+      0xb0 + Math.floor(index / rowLength),
+      0xa1 + (index % rowLength),
+    ),
+  );
 }

@@ -26,17 +26,19 @@ export class Random {
   }
 
   pickValue<T>(values: readonly T[]): T {
-    return getValueAt(values, this.nextFloat());
+    return getCyclicValue(values, this.nextInteger(0, values.length - 1));
   }
 
   /** Favors early values, as word frequencies do. */
   pickSkewedValue<T>(values: readonly T[]): T {
-    return getValueAt(values, this.nextFloat() ** 1.6);
+    const index = Math.floor(this.nextFloat() ** 1.6 * values.length);
+    return getCyclicValue(values, index);
   }
 }
 
-function getValueAt<T>(values: readonly T[], fraction: number): T {
-  const value = values[Math.floor(fraction * values.length)];
+/** Returns the value at `index`, which wraps around. */
+export function getCyclicValue<T>(values: readonly T[], index: number): T {
+  const value = values[index % values.length];
   if (value === undefined) {
     throw new RangeError('values must not be empty');
   }

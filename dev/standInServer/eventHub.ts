@@ -28,8 +28,8 @@ export class EventHub {
     new WebSocketServer({ server, path: '/events' }).on(
       'connection',
       socket => {
-        socket.once('message', data =>
-          this.subscribeSocket(socket, String(data)),
+        socket.once('message', (data: Buffer) =>
+          this.subscribeSocket(socket, data.toString()),
         );
         socket.on('error', () => socket.terminate());
         socket.on('close', () => this.accessTokens.delete(socket));

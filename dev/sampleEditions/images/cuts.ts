@@ -1,5 +1,6 @@
 import { createCanvas, type Image, type SKRSContext2D } from '@napi-rs/canvas';
 
+import { getCyclicValue } from '../random';
 import type { SampleCircle } from '../types';
 import { renderBackgrounds } from './backgrounds';
 import { renderFace } from './faces';
@@ -47,15 +48,13 @@ export async function* renderCuts(
     faces.set(faceIndex, pendingFace);
     const face = await pendingFace;
     // The stride gives consecutive seeds different patterns and colors.
-    const background = backgrounds[(cutSeed * 19) % backgrounds.length];
+    const background = getCyclicValue(backgrounds, cutSeed * 19);
     context.clearRect(0, 0, CUT_WIDTH, CUT_HEIGHT);
-    if (background) {
-      context.drawImage(background, 0, TITLE_HEIGHT);
-    }
+    context.drawImage(background, 0, TITLE_HEIGHT);
     context.drawImage(
       face,
       (CUT_WIDTH - FACE_SIZE) / 2,
-      CUT_HEIGHT - FACE_SIZE + 16,
+      CUT_HEIGHT - FACE_SIZE + 22,
     );
     drawTitle(context, name);
     drawFrame(context);

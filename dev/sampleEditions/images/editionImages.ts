@@ -1,6 +1,6 @@
 import type { EditionImages, SampleEdition } from '../types';
 import { renderCuts } from './cuts';
-import { renderHall } from './halls';
+import { renderTransparentHall } from './halls';
 
 /** Renders every hall image and cut into memory. */
 export async function renderEditionImages(
@@ -11,7 +11,7 @@ export async function renderEditionImages(
     cutsByCircleId: new Map(),
   };
   for (const hall of edition.halls) {
-    images.hallsById.set(hall.id, await renderHall(hall));
+    images.hallsById.set(hall.id, await renderTransparentHall(hall));
   }
   for await (const { circleId, png } of renderCuts(edition.circles)) {
     if (png !== null) {

@@ -1,4 +1,4 @@
-import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 
 import { getHallLabel } from '../hallNames';
 import type { SampleBlock, SampleEntrance, SampleHall } from '../types';
@@ -6,8 +6,10 @@ import { TABLE_SIZE, WALL_INSET } from '../venue';
 import { loadFont } from './fonts';
 import { encodePng } from './png';
 
-const INK_COLOR = '#222222';
-const TABLE_LINE_COLOR = '#666666';
+const INK_COLOR = '#4A4A4A';
+const TABLE_LINE_COLOR = '#A0A0A0';
+const BLOCK_CODE_COLOR = '#1E7A3C';
+const BLOCK_CODE_COLOR = '#1E7A3C';
 const WALL_THICKNESS = 8;
 const ENTRANCE_WIDTH = 96;
 
@@ -16,15 +18,28 @@ const ENTRANCE_ANGLES = { bottom: 0, left: Math.PI / 2, right: -Math.PI / 2 };
 
 /** Renders a hall image as the catalog's are: opaque, dark lines on white. */
 export function renderHall(hall: SampleHall): Promise<Buffer> {
-  const canvas = createCanvas(hall.width, hall.height);
+  const canvas = drawHall(hall);
   const context = canvas.getContext('2d');
+  context.globalCompositeOperation = 'destination-over';
   context.fillStyle = '#FFFFFF';
   context.fillRect(0, 0, hall.width, hall.height);
+  return encodePng(canvas);
+}
+
+/** Renders a hall image as a data archive holds it: lines on a transparent background. */
+export function renderTransparentHall(hall: SampleHall): Promise<Buffer> {
+  return drawHall(hall).encode('png');
+}
+
+function drawHall(hall: SampleHall): Canvas {
+  const canvas = createCanvas(hall.width, hall.height);
+  const context = canvas.getContext('2d');
   context.fillStyle = INK_COLOR;
   context.textAlign = 'center';
   drawWalls(context, hall);
   hall.entrances.forEach(entrance => drawEntrance(context, entrance));
   hall.blocks.forEach(block => drawBlock(context, block));
+  context.fillStyle = INK_COLOR;
   context.textAlign = 'left';
   context.font = loadFont('SampleBold', 26);
   context.fillText(
@@ -32,7 +47,7 @@ export function renderHall(hall: SampleHall): Promise<Buffer> {
     WALL_INSET + 14,
     WALL_INSET + 36,
   );
-  return encodePng(canvas);
+  return canvas;
 }
 
 function drawWalls(context: SKRSContext2D, hall: SampleHall): void {
@@ -54,9 +69,7 @@ function drawEntrance(context: SKRSContext2D, entrance: SampleEntrance): void {
   context.translate(entrance.x, entrance.y);
   context.rotate(angle);
   context.fillRect(-halfWidth - 4, -8, ENTRANCE_WIDTH + 8, WALL_THICKNESS + 16);
-  context.fillStyle = '#FFFFFF';
-  context.fillRect(-halfWidth, -9, ENTRANCE_WIDTH, WALL_THICKNESS + 18);
-  context.fillStyle = INK_COLOR;
+  context.clearRect(-halfWidth, -9, ENTRANCE_WIDTH, WALL_THICKNESS + 18);
   context.beginPath();
   context.moveTo(0, -6);
   context.lineTo(12, 10);
@@ -72,6 +85,7 @@ function drawEntrance(context: SKRSContext2D, entrance: SampleEntrance): void {
 function drawBlock(context: SKRSContext2D, block: SampleBlock): void {
   context.strokeStyle = TABLE_LINE_COLOR;
   context.lineWidth = 2;
+  context.fillStyle = INK_COLOR;
   context.font = loadFont('SampleMedium', 16);
   for (const { x, y, spaceNo } of block.tables) {
     context.strokeRect(x, y, TABLE_SIZE, TABLE_SIZE);
@@ -81,8 +95,11 @@ function drawBlock(context: SKRSContext2D, block: SampleBlock): void {
       y + TABLE_SIZE / 2 + 6,
     );
   }
+  context.fillStyle = BLOCK_CODE_COLOR;
   context.font = loadFont('SampleBold', 30);
+  context.fillStyle = BLOCK_CODE_COLOR;
   for (const { x, y } of block.labelCenters) {
     context.fillText(block.code.normalize('NFKC'), x, y + 11);
   }
+  context.fillStyle = INK_COLOR;
 }
