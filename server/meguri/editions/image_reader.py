@@ -6,7 +6,7 @@ from collections.abc import Iterator, Mapping
 from concurrent.futures import ThreadPoolExecutor
 from typing import NamedTuple
 
-from PIL import Image
+from PIL import Image, ImageChops
 
 from meguri.editions.catalog_database import CatalogDatabase
 from meguri.editions.errors import SourceError
@@ -49,19 +49,29 @@ def check_edition_number(database: CatalogDatabase, edition_number: int) -> None
 
 
 def read_hall_image(database: CatalogDatabase, name: str) -> bytes:
+    """Return the hall image as a PNG with a transparent background, which the app can tint."""
     location = f"{HALL_IMAGE_TABLE} row name={name}"
     rows = database.select(
         HALL_IMAGE_TABLE, "CAST(image AS BLOB)", "name = ? AND length(image) > 0", [name]
     )
     if not rows:
         raise SourceError(f"{location}: the hall image is missing")
-    content: bytes = rows[0][0]
+    output = io.BytesIO()
     try:
-        with Image.open(io.BytesIO(content), formats=["PNG"]) as image:
-            image.load()
+        with Image.open(io.BytesIO(rows[0][0]), formats=["PNG"]) as image:
+            _convert_white_to_alpha(image).save(output, "PNG")
     except DECODE_ERRORS as error:
         raise SourceError(f"{location}: image is not a valid PNG") from error
-    return content
+    return output.getvalue()
+
+
+def _convert_white_to_alpha(image: Image.Image) -> Image.Image:
+    """Return the most transparent image that looks like `image` on a white background."""
+    background = Image.new("RGBA", image.size, "white")
+    red, green, blue, _ = Image.alpha_composite(background, image.convert("RGBA")).split()
+    whiteness = ImageChops.darker(ImageChops.darker(red, green), blue)
+    premultiplied = [ImageChops.subtract(band, whiteness) for band in (red, green, blue)]
+    return Image.merge("RGBa", [*premultiplied, ImageChops.invert(whiteness)]).convert("RGBA")
 
 
 def find_cut_row_ids(database: CatalogDatabase) -> dict[int, int]:

@@ -1,14 +1,24 @@
 import io
+from unittest.mock import Mock
 
-from PIL import Image
+from PIL import Image, ImageChops
 
+from meguri.editions.image_reader import read_hall_image
 from tests.editions.sources import (
     create_line_art_png,
     create_noise_png,
     download_archive,
+    encode_png,
     publish_edition,
     read_json,
 )
+
+
+def measure_difference(transparent_png, opaque_png):
+    """Return the largest channel difference once `transparent_png` is drawn on white."""
+    image = Image.open(io.BytesIO(transparent_png))
+    flattened = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
+    return max(ImageChops.difference(flattened, Image.open(io.BytesIO(opaque_png))).tobytes())
 
 
 def test_data_manifest_describes_the_edition(context, client, auth_headers):
@@ -69,8 +79,22 @@ def test_each_area_gets_the_hall_image_of_its_day(context, client, auth_headers)
 
     archive = download_archive(client, auth_headers, "data")
 
-    assert archive.read("maps/2.png") == create_noise_png("LWMP1E123")
-    assert archive.read("maps/4.png") == create_noise_png("LWMP2E123")
+    assert measure_difference(archive.read("maps/2.png"), create_noise_png("LWMP1E123")) <= 1
+    assert measure_difference(archive.read("maps/4.png"), create_noise_png("LWMP2E123")) <= 1
+
+
+def test_white_in_a_hall_image_becomes_transparent():
+    source = Image.new("L", (3, 1))
+    source.putdata([255, 102, 0])
+    database = Mock(select=Mock(return_value=[(encode_png(source),)]))
+
+    image = Image.open(io.BytesIO(read_hall_image(database, "LWMP1E7")))
+
+    assert [image.getpixel((x, 0)) for x in range(3)] == [
+        (0, 0, 0, 0),
+        (0, 0, 0, 153),
+        (0, 0, 0, 255),
+    ]
 
 
 def test_each_cut_takes_the_smaller_of_webp_and_png(context, client, auth_headers):
