@@ -1,5 +1,5 @@
-import { Screen } from '@/ui/Screen';
+import { MapSection } from '@/sections/map/MapSection';
 
 export function MapScreen() {
-  return <Screen>{null}</Screen>;
+  return <MapSection />;
 }

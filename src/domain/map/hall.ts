@@ -7,7 +7,7 @@ import {
   type Point,
   type Rect,
 } from './geometry';
-import { getTableRect, mergeTables, type Table } from './tables';
+import { getSideRect, getTableRect, mergeTables, type Table } from './tables';
 
 /** The table size of the real catalog, for a hall that has no table to measure. */
 const DEFAULT_TABLE_SIZE = 40;
@@ -78,10 +78,14 @@ export function findTable(
     ?.find(table => table.spaceNo === spaceNo);
 }
 
-/** Returns the center of the hall's first block. A wall block surrounds the hall, so its center is the hall's. */
-export function getFirstBlockCenter({ area, tablesByBlockId }: Hall): Point {
-  const [tables] = tablesByBlockId.values();
-  return tables
-    ? getCenter(getBoundingRect(tables.map(getTableRect)))
-    : { x: area.mapWidth / 2, y: area.mapHeight / 2 };
+/** Returns the center of `circle`'s space, or without a circle the center of the first block. */
+export function getFocusPoint(hall: Hall, circle: CircleSummary | null): Point {
+  const table = circle && findTable(hall, circle);
+  if (table) {
+    return getCenter(getSideRect(table, circle.side));
+  }
+  const [blockTables] = hall.tablesByBlockId.values();
+  return blockTables
+    ? getCenter(getBoundingRect(blockTables.map(getTableRect)))
+    : { x: hall.area.mapWidth / 2, y: hall.area.mapHeight / 2 };
 }

@@ -36,6 +36,17 @@ export function findNextCircle(
   return circles.find(isAfter) ?? circles[0];
 }
 
+/** Returns `centered` while it is one of `circles`, and afterwards the circle that follows it. */
+export function findCurrentCircle(
+  circles: CircleSummary[],
+  centered: CircleSummary | null,
+): CircleSummary | undefined {
+  return (
+    circles.find(circle => circle.id === centered?.id) ??
+    findNextCircle(circles, centered)
+  );
+}
+
 /** Returns the last of `circles` that precedes `current` in venue order. Wraps at the start. */
 export function findPreviousCircle(
   circles: CircleSummary[],
@@ -75,13 +86,13 @@ export function findMatchingArea(
 /** Returns the area to continue in: the next one of the same day with unvisited circles. Wraps at the end. */
 export function findNextUnvisitedArea(
   areas: Area[],
-  current: Area,
+  areaId: number,
   unvisitedCircles: CircleSummary[],
 ): Area | undefined {
-  const sameDayAreas = areas.filter(area => area.day === current.day);
-  const index = sameDayAreas.findIndex(area => area.id === current.id);
+  const index = areas.findIndex(area => area.id === areaId);
+  const otherAreas = [...areas.slice(index + 1), ...areas.slice(0, index)];
   return findFirstUnvisitedArea(
-    [...sameDayAreas.slice(index + 1), ...sameDayAreas.slice(0, index)],
+    otherAreas.filter(area => area.day === areas[index]?.day),
     unvisitedCircles,
   );
 }

@@ -17,15 +17,17 @@ export interface Viewport extends Point {
   scale: number;
 }
 
-/** What limits a viewport. */
-export interface ViewportBounds {
-  /** In pixels of the hall image. */
+/** In dp. */
+export interface MapLayout {
+  viewSize: Size;
+  /** The part of the view that no control covers. */
+  frame: Rect;
+}
+
+/** What limits a viewport: the layout, and the hall in pixels of its image. */
+export interface ViewportBounds extends MapLayout {
   hallSize: Size;
   tableSize: number;
-  /** In dp: the whole map view. */
-  viewSize: Size;
-  /** In dp: the part of the view that no control covers. */
-  frame: Rect;
 }
 
 /** Which markers to mount. It changes only when the viewport crosses a tile or a zoom level. */

@@ -14,6 +14,7 @@ import { DetailBar } from './DetailBar';
 import { DetailSkeleton } from './DetailSkeleton';
 import { HeroSection } from './HeroSection';
 import { ItemsSection } from './ItemsSection';
+import { LocationSection } from './LocationSection';
 import { MemoSection } from './MemoSection';
 import { VisitedFooter } from './VisitedFooter';
 
@@ -72,6 +73,7 @@ export function CircleDetail({ circleId, circleIds, onStep }: Props) {
               <HeroSection reference={reference} listedCircle={circle} />
               <MemoSection reference={reference} />
               <ItemsSection reference={reference} />
+              {circle && <LocationSection circle={circle} />}
               {circle && <AboutSection circle={circle} />}
             </View>
           </KeyboardAwareScrollView>
