@@ -3,9 +3,12 @@ import type { Server } from 'node:http';
 import path from 'node:path';
 
 import { build } from 'esbuild';
-import express, { type RequestHandler, Router } from 'express';
+import express, { type RequestHandler } from 'express';
 
 import { ROOT_DIRECTORY } from '../run/paths';
+
+/** The URL path from which app.html loads the app. */
+export const BUNDLE_PATH = '/dev/preview/main.bundle';
 
 const FILE_PATH_BY_ROUTE = {
   '/fonts/RobotoCondensed-Bold.ttf':
@@ -26,24 +29,10 @@ async function bundleWorker(name: string): Promise<string> {
   return outputFiles.map(file => file.text).join('');
 }
 
-/** Loads the app from Metro, with Fast Refresh. */
-export function createMetroRouter(metroUrl: string): RequestHandler {
-  // Expo connects Fast Refresh to the URL of the script element, which a redirect would not change.
-  const bundleUrl = `${metroUrl}/dev/preview/main.bundle?platform=web&dev=true&hot=false`;
-  const loaderScript = `document.body.append(Object.assign(document.createElement('script'), { src: '${bundleUrl}' }));`;
-  return Router()
-    .get('/app.js', (_request, response) => {
-      response.type('js').send(loaderScript);
-    })
-    .use('/assets', (request, response) => {
-      response.redirect(metroUrl + request.originalUrl);
-    });
-}
-
 interface PreviewServerOptions {
   port: number;
   apiUrl: string;
-  /** Serves /app.js and /assets. */
+  /** Serves BUNDLE_PATH and the bundle's assets. */
   bundleHandler: RequestHandler;
 }
 

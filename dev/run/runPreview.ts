@@ -1,7 +1,9 @@
 import type { ChildProcess } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 
-import { createMetroRouter, startPreviewServer } from '../preview/server';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+
+import { startPreviewServer } from '../preview/server';
 import testLogins from '../testLogins.json';
 import type { ListenOptions } from './apiServer';
 import { createExpoCommand } from './expo';
@@ -75,7 +77,8 @@ async function startServers(prepareApi: PrepareApi): Promise<void> {
     startPreviewServer({
       port: previewPort,
       apiUrl,
-      bundleHandler: createMetroRouter(metroUrl),
+      // Fast Refresh uses a WebSocket on the page's origin.
+      bundleHandler: createProxyMiddleware({ target: metroUrl, ws: true }),
     }),
   ]);
 

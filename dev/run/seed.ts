@@ -40,6 +40,37 @@ async function saveFingerprint(directory: string, fingerprint: string) {
   await writeFile(path.join(directory, 'fingerprint'), fingerprint);
 }
 
+export function generateSampleEdition(
+  directory: string,
+  editionNumber: number,
+  extraArgs: string[] = [],
+): Promise<string> {
+  return runCommand(
+    createTsxCommand('dev/sampleEditions/cli.ts', [
+      `--output-directory=${directory}`,
+      `--edition=${editionNumber}`,
+      ...extraArgs,
+    ]),
+  );
+}
+
+export function importSampleEdition(
+  storage: ServerStorage,
+  directory: string,
+  editionNumber: number,
+): Promise<string> {
+  return runCommand(
+    createServerCommand(storage, [
+      'cli',
+      'edition',
+      'import',
+      `--text-database=${directory}/webcatalog${editionNumber}.db`,
+      `--image-database=${directory}/webcatalog${editionNumber}Image1.db`,
+      `--items=${directory}/items${editionNumber}.csv`,
+    ]),
+  );
+}
+
 /** The sample editions in the catalog's source format. */
 const SAMPLE_DIRECTORY = path.join(DATA_DIRECTORY, 'samples');
 
@@ -53,12 +84,7 @@ async function generateSampleEditions(): Promise<string> {
   await rm(SAMPLE_DIRECTORY, { recursive: true, force: true });
   await Promise.all(
     EDITION_NUMBERS.map(editionNumber =>
-      runCommand(
-        createTsxCommand('dev/sampleEditions/cli.ts', [
-          `--output-directory=${SAMPLE_DIRECTORY}`,
-          `--edition=${editionNumber}`,
-        ]),
-      ),
+      generateSampleEdition(SAMPLE_DIRECTORY, editionNumber),
     ),
   );
   await saveFingerprint(SAMPLE_DIRECTORY, fingerprint);
@@ -88,16 +114,7 @@ export async function seedSampleEditions(
   }
   console.log('Importing the sample editions...');
   for (const number of EDITION_NUMBERS) {
-    await runCommand(
-      createServerCommand(storage, [
-        'cli',
-        'edition',
-        'import',
-        `--text-database=${SAMPLE_DIRECTORY}/webcatalog${number}.db`,
-        `--image-database=${SAMPLE_DIRECTORY}/webcatalog${number}Image1.db`,
-        `--items=${SAMPLE_DIRECTORY}/items${number}.csv`,
-      ]),
-    );
+    await importSampleEdition(storage, SAMPLE_DIRECTORY, number);
   }
   await saveFingerprint(storage.directory, fingerprint);
 }

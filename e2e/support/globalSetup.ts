@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { lock } from 'proper-lockfile';
 
+import { BUNDLE_PATH } from '@dev/preview/server';
 import { prepareDatabase } from '@dev/run/apiServer';
 import { createExpoCommand } from '@dev/run/expo';
 import { runCommand } from '@dev/run/processes';
@@ -27,7 +28,7 @@ async function seedDatabase(): Promise<void> {
 
 async function fetchBundle(metroUrl: string, bundlePath: string) {
   const response = await fetch(
-    `${metroUrl}/dev/preview/main.bundle?platform=web&dev=false&minify=false`,
+    `${metroUrl}${BUNDLE_PATH}?platform=web&dev=false&minify=false`,
   );
   const body = await response.text();
   if (!response.ok) {
@@ -38,7 +39,7 @@ async function fetchBundle(metroUrl: string, bundlePath: string) {
   await writeFile(bundlePath, body);
 }
 
-async function exportBundle(bundlePath: string) {
+async function exportBundle(bundlePath: string, assetDirectory: string) {
   await runCommand(
     createExpoCommand([
       'export:embed',
@@ -47,7 +48,7 @@ async function exportBundle(bundlePath: string) {
       '--minify=false',
       '--entry-file=dev/preview/main.tsx',
       `--bundle-output=${bundlePath}`,
-      `--assets-dest=${path.dirname(bundlePath)}`,
+      `--assets-dest=${assetDirectory}`,
     ]),
   );
 }
@@ -56,13 +57,14 @@ async function exportBundle(bundlePath: string) {
 export default async function setUpRun(): Promise<() => Promise<void>> {
   const { E2E_METRO_URL, E2E_SKIP_SEED } = process.env;
   const bundleDirectory = await mkdtemp(path.join(tmpdir(), 'meguri-e2e-'));
-  const bundlePath = path.join(bundleDirectory, 'app.js');
+  const bundlePath = path.join(bundleDirectory, BUNDLE_PATH);
+  await mkdir(path.dirname(bundlePath), { recursive: true });
   process.env.E2E_BUNDLE_DIRECTORY = bundleDirectory;
   await Promise.all([
     E2E_SKIP_SEED ? null : seedDatabase(),
     E2E_METRO_URL
       ? fetchBundle(E2E_METRO_URL, bundlePath)
-      : exportBundle(bundlePath),
+      : exportBundle(bundlePath, bundleDirectory),
   ]);
   return () => rm(bundleDirectory, { recursive: true });
 }

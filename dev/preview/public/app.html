@@ -13,6 +13,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/app.js"></script>
+    <script src="/dev/preview/main.bundle?platform=web&dev=true"></script>
   </body>
 </html>
