@@ -69,7 +69,7 @@ export function App({ apiUrl, adapters }: Props) {
   );
 }
 
-function LaunchedApp() {
+export function LaunchedApp() {
   const { locale } = useServices().adapters;
   const settings = useAppStore('settings', state => state.values);
   const hasFailed = useAppStore('startup', state => state.status === 'failed');

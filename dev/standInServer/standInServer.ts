@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, request, type IncomingMessage } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
+import { text } from 'node:stream/consumers';
 
 import type { components } from '@/api/generated';
 
@@ -108,15 +109,17 @@ export class StandInServer {
   /** Submits the sign-in page at `startUrl` as a browser would. Returns the redirect's URL. */
   async submitSignIn(startUrl: string, email = DEFAULT_EMAIL): Promise<string> {
     const { password } = this.accounts.getAccount(email);
-    const response = await fetch(startUrl, {
-      method: 'POST',
-      body: new URLSearchParams({ email, password }),
-      redirect: 'manual',
-    });
-    const body = await response.text();
-    const location = response.headers.get('Location');
-    if (location === null) {
-      throw new Error(`${startUrl} returned ${response.status}: ${body}`);
+    // fetch needs WebAssembly, which the benchmarks' `node --jitless` lacks.
+    const headers = { 'Content-Type': 'application/x-www-form-urlencoded' };
+    const form = new URLSearchParams({ email, password }).toString();
+    const [response] = (await once(
+      request(startUrl, { method: 'POST', headers }).end(form),
+      'response',
+    )) as [IncomingMessage];
+    const body = await text(response);
+    const { location } = response.headers;
+    if (location === undefined) {
+      throw new Error(`${startUrl} returned ${response.statusCode}: ${body}`);
     }
     return location;
   }

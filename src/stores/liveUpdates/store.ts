@@ -9,8 +9,9 @@ export interface LiveUpdatesState {
   connectionCount: number;
   /** The latest checklist revision announced for the signed-in user, by edition ID. */
   checklistRevisions: ReadonlyMap<string, number>;
-  /** Refreshes the edition list and listens for events. Returns the function that disconnects. */
-  startLiveUpdates: () => () => void;
+  /** Refreshes the edition list and listens for events until `stopLiveUpdates` or a change of user. */
+  startLiveUpdates: () => void;
+  stopLiveUpdates: () => void;
 }
 
 export type LiveUpdatesStore = ReturnType<typeof createLiveUpdatesStore>;
@@ -43,17 +44,17 @@ export function createLiveUpdatesStore(
 
       startLiveUpdates: () => {
         const { account } = session.getState();
-        const connection = new AbortController();
         controller.abort();
-        controller = connection;
+        controller = new AbortController();
         if (account) {
           // The list must load even where a proxy blocks WebSockets.
           void editions.getState().refreshEditions();
-          const { signal } = connection;
+          const { signal } = controller;
           service.subscribe(account.userId, { signal, onEvent: handleEvent });
         }
-        return () => connection.abort();
       },
+
+      stopLiveUpdates: () => controller.abort(),
     };
   });
 

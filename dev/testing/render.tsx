@@ -1,0 +1,68 @@
+import { PortalProvider } from '@gorhom/portal';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { configure, render } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { LaunchedApp } from '@/App';
+import { AppearanceProvider } from '@/components/AppearanceProvider';
+import { CircleSheets } from '@/components/CircleSheets';
+import { AppContext } from '@/hooks/appContext';
+import { CatalogGate } from '@/navigation/CatalogGate';
+import type { TestApp } from './launchTestApp';
+
+// Screens wait for a real server and real SQLite, which a busy machine slows down.
+configure({ asyncUtilTimeout: 15_000 });
+
+const Stack = createNativeStackNavigator();
+
+function renderWithProviders(
+  { services, stores }: TestApp,
+  children: ReactNode,
+) {
+  return render(
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <AppContext value={{ services, stores }}>{children}</AppContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>,
+  );
+}
+
+/** Renders the whole app, with its navigators, on `app.stores`. */
+export function renderApp(app: TestApp) {
+  return renderWithProviders(app, <LaunchedApp />);
+}
+
+/** Renders `element` as the only screen, with the app's sheets. Use `renderApp` to test navigation. */
+export function renderScreen(
+  app: TestApp,
+  element: ReactNode,
+  routeParams?: object,
+) {
+  const hasCatalog = app.stores.catalog.getState().catalog !== null;
+  return renderWithProviders(
+    app,
+    <AppearanceProvider
+      settings={app.stores.settings.getState().values}
+      locale={app.adapters.locale}
+    >
+      <PortalProvider>
+        <NavigationContainer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Screen" initialParams={routeParams}>
+              {() =>
+                hasCatalog ? <CatalogGate>{element}</CatalogGate> : element
+              }
+            </Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+        <CircleSheets />
+      </PortalProvider>
+    </AppearanceProvider>,
+  );
+}
