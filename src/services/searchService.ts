@@ -17,11 +17,21 @@ import { listVenueBlocks } from '@/domain/venue';
 /** More than a screen of rows. */
 export const FIRST_PAGE_HIT_COUNT = 20;
 
+/** By circle ID. */
+type Memos = ReadonlyMap<number, string>;
+
+interface FoldedMemo {
+  circleId: number;
+  text: string;
+}
+
+// Folding every memo at every keystroke would take longer than the SQL does.
+const foldedMemoCache = new WeakMap<Memos, FoldedMemo[]>();
+
 export interface SearchRequest {
   catalog: Catalog;
   itemCatalog: ItemCatalog | null;
-  /** By circle ID. */
-  memos: ReadonlyMap<number, string>;
+  memos: Memos;
   query: string;
   scopes: SearchScope[];
   /** Null searches all days. */
@@ -85,12 +95,7 @@ async function findSpaceMatches({ catalog, query, day }: SearchRequest) {
 
 async function findTextMatches(request: SearchRequest, terms: string[]) {
   const { catalog, itemCatalog, memos, scopes, day } = request;
-  const foldedMemos = scopes.includes('memo')
-    ? Array.from(memos, ([circleId, memo]) => ({
-        circleId,
-        text: foldSearchText(memo),
-      }))
-    : [];
+  const foldedMemos = scopes.includes('memo') ? getFoldedMemos(memos) : [];
 
   async function createFilter(term: string): Promise<TermFilter> {
     const memoCircleIds = foldedMemos
@@ -114,6 +119,17 @@ async function findTextMatches(request: SearchRequest, terms: string[]) {
     day,
     MAX_RESULT_COUNT + 1,
   );
+}
+
+function getFoldedMemos(memos: Memos): FoldedMemo[] {
+  const foldedMemos =
+    foldedMemoCache.get(memos) ??
+    Array.from(memos, ([circleId, memo]) => ({
+      circleId,
+      text: foldSearchText(memo),
+    }));
+  foldedMemoCache.set(memos, foldedMemos);
+  return foldedMemos;
 }
 
 async function loadHits(

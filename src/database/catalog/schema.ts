@@ -46,21 +46,21 @@ export const CATALOG_SCHEMA = [
     webUrl TEXT
   )`,
   'CREATE INDEX circlesByBlock ON circles (blockId)',
-  // The text columns are folded, and each mask is the `getCharacterMask` of its column.
+  // The text columns are folded, and the masks come from `getCharacterMask`. `namesMask` covers `name` and `author`.
   `CREATE TABLE searchTexts (
     position INTEGER PRIMARY KEY,
     circleId INTEGER NOT NULL,
     day INTEGER NOT NULL,
-    nameMask INTEGER NOT NULL,
-    authorMask INTEGER NOT NULL,
+    namesMask INTEGER NOT NULL,
+    publicationMask INTEGER NOT NULL,
     name TEXT NOT NULL,
     author TEXT NOT NULL,
     publication TEXT NOT NULL,
     supplement TEXT NOT NULL
   )`,
-  // Covers a search of names and authors, which then reads none of the long columns.
-  `CREATE INDEX searchTextsOfNames ON searchTexts
-    (position, nameMask, authorMask, day, circleId, name, author)`,
+  // Covers a search without the Supplement scope, which then skips the longest column.
+  `CREATE INDEX shortSearchTexts ON searchTexts
+    (position, namesMask, publicationMask, day, circleId, name, author, publication)`,
 ];
 
 export const ITEMS_SCHEMA = [

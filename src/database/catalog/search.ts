@@ -12,6 +12,14 @@ export interface TermFilter {
   circleIdLists: string[];
 }
 
+/** The columns of `searchTexts`, which are named after their scopes, by the mask that covers them. */
+const COLUMN_GROUPS: { maskColumn: string | null; columns: SearchScope[] }[] = [
+  { maskColumn: 'namesMask', columns: ['name', 'author'] },
+  { maskColumn: 'publicationMask', columns: ['publication'] },
+  // A long text would set nearly every bit of a mask.
+  { maskColumn: null, columns: ['supplement'] },
+];
+
 interface Condition {
   sql: string;
   parameters: SqlValue[];
@@ -72,14 +80,17 @@ function createTermCondition(
 ): Condition {
   const mask = getCharacterMask(term);
   const conditions: Condition[] = [];
-  for (const scope of scopes) {
-    if (scope === 'name' || scope === 'author') {
-      conditions.push({
-        sql: `${scope}Mask & ? = ? AND instr(${scope}, ?)`,
-        parameters: [mask, mask, term],
-      });
-    } else if (scope === 'publication' || scope === 'supplement') {
-      conditions.push({ sql: `instr(${scope}, ?)`, parameters: [term] });
+  for (const { maskColumn, columns } of COLUMN_GROUPS) {
+    const matches = columns
+      .filter(column => scopes.includes(column))
+      .map(column => ({ sql: `instr(${column}, ?)`, parameters: [term] }));
+    if (matches.length > 0) {
+      const prefilter = maskColumn
+        ? [{ sql: `${maskColumn} & ? = ?`, parameters: [mask, mask] }]
+        : [];
+      conditions.push(
+        joinConditions([...prefilter, joinConditions(matches, 'OR')], 'AND'),
+      );
     }
   }
   for (const idsJson of circleIdLists.filter(list => list !== '[]')) {

@@ -66,7 +66,7 @@ export function writeCatalog(
       await insertRows(
         transaction,
         `INSERT INTO searchTexts
-          (circleId, day, nameMask, authorMask, name, author, publication, supplement)`,
+          (circleId, day, namesMask, publicationMask, name, author, publication, supplement)`,
         circles.map(toSearchRow),
       );
       circleCount += circles.length;
@@ -92,14 +92,15 @@ function toSearchRow(circle: CircleRow): SqlValue[] {
   // A term contains no white space, so it cannot match across the line break.
   const name = foldSearchText(`${circle.name}\n${circle.nameReading}`);
   const author = foldSearchText(circle.author);
+  const publication = foldSearchText(circle.publication);
   return [
     circle.id,
     circle.day,
-    getCharacterMask(name),
-    getCharacterMask(author),
+    getCharacterMask(name + author),
+    getCharacterMask(publication),
     name,
     author,
-    foldSearchText(circle.publication),
+    publication,
     foldSearchText(circle.supplement),
   ];
 }

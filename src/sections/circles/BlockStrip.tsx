@@ -1,6 +1,11 @@
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { VenueBlock } from '@/domain/venue';
 import { createThemedStyles } from '@/theme/theme';
@@ -19,7 +24,7 @@ export function BlockStrip({ blocks, block, onSelect }: BlockSelectionProps) {
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const checkedCounts = useCheckedCounts();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollViewInstance>(null);
   const districtBlocks = blocks.filter(
     other => other.day === block.day && other.district === block.district,
   );

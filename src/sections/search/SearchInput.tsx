@@ -1,6 +1,6 @@
-import { useRef, useState, type ComponentRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, View, type TextInputInstance } from 'react-native';
 import { MAX_QUERY_LENGTH } from '@/domain/search';
 import { createThemedStyles, useTheme } from '@/theme/theme';
 import { MAX_FONT_SCALE, radius, sizes, spacing } from '@/theme/tokens';
@@ -19,7 +19,7 @@ export function SearchInput({ value, onChange, onSubmit }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const inputRef = useRef<TextInputInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   function clearInput() {
