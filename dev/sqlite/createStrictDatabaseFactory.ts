@@ -58,7 +58,7 @@ function createConnection(
   };
 }
 
-function toBoundValue(value: SqlValue, index: number): BoundValue {
+function toBoundValue(value: unknown, index: number): BoundValue {
   if (typeof value === 'number') {
     return Number.isSafeInteger(value) ? BigInt(value) : value;
   }

@@ -53,14 +53,14 @@ function downloadToFile(
         fail(new Error(`The download of ${url} was interrupted`)),
     });
 
-    function fail(error: unknown) {
+    function fail(error: Error) {
       signal.removeEventListener('abort', abort);
       reject(error);
     }
 
     function abort() {
       stopDownload(jobId);
-      fail(signal.reason);
+      fail(new Error(`The download of ${url} was aborted`));
     }
 
     signal.addEventListener('abort', abort);
