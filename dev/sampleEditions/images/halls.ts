@@ -9,7 +9,6 @@ import { encodePng } from './png';
 const INK_COLOR = '#4A4A4A';
 const TABLE_LINE_COLOR = '#A0A0A0';
 const BLOCK_CODE_COLOR = '#1E7A3C';
-const BLOCK_CODE_COLOR = '#1E7A3C';
 const WALL_THICKNESS = 8;
 const ENTRANCE_WIDTH = 96;
 
@@ -97,9 +96,7 @@ function drawBlock(context: SKRSContext2D, block: SampleBlock): void {
   }
   context.fillStyle = BLOCK_CODE_COLOR;
   context.font = loadFont('SampleBold', 30);
-  context.fillStyle = BLOCK_CODE_COLOR;
   for (const { x, y } of block.labelCenters) {
     context.fillText(block.code.normalize('NFKC'), x, y + 11);
   }
-  context.fillStyle = INK_COLOR;
 }
