@@ -51,7 +51,7 @@
   font: 700 19px var(--display-font);
 }
 
-@media (max-width: 899px) and (max-height: 700px),
+@media (max-width: 899px) and (max-height: 620px),
   (min-width: 520px) and (max-width: 899px) {
   .hall {
     height: 0;

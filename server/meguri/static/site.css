@@ -19,7 +19,8 @@
   --accent-soft: #e7f4e8;
   --danger: #c22f20;
   --system-font:
-    system-ui, 'Hiragino Sans', 'Noto Sans CJK JP', 'Yu Gothic UI', sans-serif;
+    -apple-system, 'Segoe UI', Roboto, 'Hiragino Sans', 'Yu Gothic UI',
+    'Noto Sans CJK JP', system-ui, sans-serif;
   --display-font: 'Roboto Condensed', var(--system-font);
 }
 
@@ -157,6 +158,9 @@ main {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(10.5rem, 1fr));
   gap: 8px;
+}
+.actions.wide {
+  grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
 }
 
 /* Components */

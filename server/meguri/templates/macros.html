@@ -22,6 +22,11 @@
 <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
 {%- endmacro %}
 
+{# Tells a password manager which address the password belongs to. #}
+{% macro username_hint(email) -%}
+<input type="email" value="{{ email }}" autocomplete="username" hidden>
+{%- endmacro %}
+
 {# kind is "success", "error" or "info". #}
 {% macro notice(text, kind="info") %}
 <div class="notice {{ kind }}" role="{{ 'alert' if kind == 'error' else 'status' }}">

@@ -24,7 +24,7 @@
   </div>
 </section>
 {% include "checklists/section.html" %}
-<div class="actions">
+<div class="actions wide">
   <form method="post" action="/account/sign-out">
     {{ ui.csrf_field() }}
     <button class="button">{{ ui.icon("sign-out") }}{{ t("accounts.sign_out") }}</button>

@@ -4,8 +4,7 @@
 {% block introduction %}{{ t("accounts.new_password_introduction", email=email) }}{% endblock %}
 {% block form %}
 {% call ui.form(t("accounts.change_password"), errors) %}
-{# Tells a password manager which address the password belongs to. #}
-<input type="email" value="{{ email }}" autocomplete="username" hidden>
+{{ ui.username_hint(email) }}
 {{ ui.field("password", t("accounts.new_password"), "new-password", type="password", hint=t("accounts.password_hint"), error=errors.get("password")) }}
 {% endcall %}
 {% endblock %}

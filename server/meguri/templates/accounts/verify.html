@@ -4,8 +4,7 @@
 {% block introduction %}{{ t("accounts.verify_introduction", email=email) }}{% endblock %}
 {% block form %}
 {% call ui.form(t("accounts.create_account"), errors) %}
-{# Tells a password manager which address the password belongs to. #}
-<input type="email" value="{{ email }}" autocomplete="username" hidden>
+{{ ui.username_hint(email) }}
 {{ ui.field("display_name", t("accounts.display_name"), "nickname", value=display_name, hint=t("accounts.display_name_hint"), error=errors.get("display_name")) }}
 {{ ui.field("password", t("accounts.password"), "new-password", type="password", hint=t("accounts.password_hint"), error=errors.get("password")) }}
 {% endcall %}
