@@ -54,7 +54,7 @@ export function createServeCommand(
 
 function createMissingPackagesError(cause?: unknown): SetupError {
   return new SetupError(
-    "The server's Python packages are missing. Run `poetry -C server install --compile`.",
+    "The server's Python packages are missing. Run `poetry -P server install --compile`.",
     { cause },
   );
 }
