@@ -9,12 +9,12 @@ import {
 } from '../run/apiServer';
 import { DATA_DIRECTORY } from '../run/paths';
 import {
-  createTsxCommand,
   runCommand,
   startProcess,
   stopProcess,
   waitUntilResponding,
 } from '../run/processes';
+import { generateSampleEdition, importSampleEdition } from '../run/seed';
 import { createFixtureEdition } from '../sampleEditions/fixtureEdition';
 import { startStandInServer } from '../standInServer/standInServer';
 
@@ -66,29 +66,6 @@ function runServerCommand(...args: string[]): Promise<string> {
   return runCommand(createServerCommand(STORAGE, args));
 }
 
-/** Generates the edition in the catalog's format, and passes it through the real import. */
-async function importSampleEdition(
-  editionNumber: number,
-  circleCount: number,
-): Promise<void> {
-  const directory = path.join(STORAGE.directory, 'sources');
-  await runCommand(
-    createTsxCommand('dev/sampleEditions/cli.ts', [
-      `--output-directory=${directory}`,
-      `--edition=${editionNumber}`,
-      `--circle-count=${circleCount}`,
-    ]),
-  );
-  await runServerCommand(
-    'cli',
-    'edition',
-    'import',
-    `--text-database=${directory}/webcatalog${editionNumber}.db`,
-    `--image-database=${directory}/webcatalog${editionNumber}Image1.db`,
-    `--items=${directory}/items${editionNumber}.csv`,
-  );
-}
-
 async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -100,7 +77,10 @@ async function findFreePort(): Promise<number> {
 export async function startRealTarget(): Promise<ContractTarget> {
   await prepareDatabase(STORAGE, 'CONTRACT_DATABASE_URL');
   for (const { editionNumber, circleCount } of Object.values(EDITIONS)) {
-    await importSampleEdition(editionNumber, circleCount);
+    await generateSampleEdition(STORAGE.directory, editionNumber, [
+      `--circle-count=${circleCount}`,
+    ]);
+    await importSampleEdition(STORAGE, STORAGE.directory, editionNumber);
   }
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
