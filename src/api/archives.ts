@@ -49,10 +49,7 @@ export const circleRowSchema = z.object({
   author: z.string(),
   publication: z.string(),
   supplement: z.string(),
-  webUrl: z
-    .string()
-    .regex(/^https?:\/\//i)
-    .nullable(),
+  webUrl: z.string().nullable(),
   mapX: z.number(),
   mapY: z.number(),
   mapW: z.number(),

@@ -41,6 +41,11 @@ export function getJobKey(editionId: string, kind: ArchiveKind): string {
   return `${editionId}.${kind}`;
 }
 
+/** Returns null when there is nothing to resume. */
+export function createPausedJob(bytesDone: number): DownloadJob | null {
+  return bytesDone > 0 ? { state: 'paused', bytesDone } : null;
+}
+
 interface ArchiveFacts {
   archive: ArchiveInfo;
   job: DownloadJob | undefined;

@@ -9,7 +9,11 @@ import type { ArchiveKind, Edition, Installation } from '@/domain/editions';
 import type { Adapters } from '@/platform/types';
 import type { EditionService } from '../editions/editionService';
 import type { SessionService } from '../session/sessionService';
-import { createCorruptionError, DownloadError } from './errors';
+import {
+  createCorruptionError,
+  DownloadError,
+  getDownloadFailure,
+} from './errors';
 import {
   DOWNLOADS_DIRECTORY,
   getPartialPath,
@@ -82,42 +86,65 @@ export function createDownloadService(
     const { userId, kind, signal, onProgress } = options;
     const archive = edition.archives[kind];
     const path = getPartialPath(edition, kind);
-    await transferFile(adapters, {
-      url: getArchiveUrl(apiUrl, edition.id, kind),
-      archive,
-      path,
-      signal,
-      runAuthorized: send => session.runAuthorized(userId, send),
-      onProgress: bytesDone =>
-        onProgress({
-          state: 'downloading',
-          bytesDone: Math.min(bytesDone, archive.size),
-          bytesTotal: archive.size,
-        }),
-    });
-
-    onProgress({ state: 'unpacking', fraction: 0 });
-    const isEmpty = (await getPartialBytes(edition, kind)) === 0;
-    const sha256 = isEmpty ? null : await fileSystem.computeSha256(path);
-    if (sha256 === archive.sha256) {
-      return edition;
-    }
+    const chunkPath = `${path}.chunk`;
+    await removePartialFiles(fileSystem, getJobKey(edition.id, kind), path);
+    await assertFreeSpace(edition, kind);
+    await fileSystem.createDirectory(DOWNLOADS_DIRECTORY);
     try {
-      const latest = await fetchEdition(options);
-      const latestSha256 = latest.archives[kind].sha256;
-      if (latestSha256 === archive.sha256) {
-        throw createCorruptionError(`${path} has SHA-256 ${sha256}`);
-      }
-      if (latestSha256 === sha256) {
-        // The archive was replaced during the download, and If-Range fetched all of the new one.
-        await fileSystem.moveFile(path, getPartialPath(latest, kind));
-        return latest;
-      }
-      await fileSystem.remove(path);
-      return await fetchArchive(latest, options);
+      const completePath = await transferFile(adapters, {
+        url: getArchiveUrl(apiUrl, edition.id, kind),
+        archive,
+        path,
+        chunkPath,
+        signal,
+        runAuthorized: send => session.runAuthorized(userId, send),
+        onProgress: bytesDone =>
+          onProgress({
+            state: 'downloading',
+            bytesDone: Math.min(bytesDone, archive.size),
+            bytesTotal: archive.size,
+          }),
+      });
+      onProgress({ state: 'unpacking', fraction: 0 });
+      return await verifyArchive(edition, completePath, options);
     } finally {
-      await fileSystem.remove(path);
+      await fileSystem.remove(chunkPath);
     }
+  }
+
+  async function verifyArchive(
+    edition: Edition,
+    completePath: string,
+    options: DownloadOptions,
+  ): Promise<Edition> {
+    const { kind } = options;
+    const expectedSha256 = edition.archives[kind].sha256;
+    const hasContent = Boolean(await fileSystem.getFileSize(completePath));
+    const sha256 = hasContent
+      ? await fileSystem.computeSha256(completePath)
+      : null;
+    // A mismatch can mean that the archive was replaced during the download.
+    const latest =
+      sha256 === expectedSha256 ? edition : await fetchEdition(options);
+    const latestSha256 = latest.archives[kind].sha256;
+    if (sha256 !== latestSha256) {
+      if (latestSha256 === expectedSha256) {
+        throw createCorruptionError(
+          `${completePath} has SHA-256 ${sha256}, expected ${expectedSha256}`,
+        );
+      }
+      return fetchArchive(latest, options);
+    }
+    const path = getPartialPath(latest, kind);
+    if (completePath !== path) {
+      await removePartialFiles(
+        fileSystem,
+        getJobKey(edition.id, kind),
+        completePath,
+      );
+      await fileSystem.moveFile(completePath, path);
+    }
+    return latest;
   }
 
   return {
@@ -125,21 +152,13 @@ export function createDownloadService(
     discardDownload,
 
     /**
-     * Downloads and installs one archive. An abort or a network failure keeps the partial
-     * file for the next attempt; any other failure removes it.
+     * Downloads and installs one archive. An abort, a network failure or a failed free-space
+     * check keeps the partial file for the next attempt; any other failure removes it.
      */
     async downloadArchive(options: DownloadOptions) {
       const { editionId, kind, signal, onProgress } = options;
       const edition = await fetchEdition(options);
-      const jobKey = getJobKey(editionId, kind);
-      await removePartialFiles(
-        fileSystem,
-        jobKey,
-        getPartialPath(edition, kind),
-      );
-      await assertFreeSpace(edition, kind);
       try {
-        await fileSystem.createDirectory(DOWNLOADS_DIRECTORY);
         const fetchedEdition = await fetchArchive(edition, options);
         const change = await editions.installArchive({
           edition: fetchedEdition,
@@ -151,7 +170,9 @@ export function createDownloadService(
         await discardDownload(editionId, kind);
         return change;
       } catch (error) {
-        if (!signal.aborted) {
+        const isExplained =
+          getDownloadFailure(error).reason === 'notEnoughStorage';
+        if (!signal.aborted && !isExplained) {
           if (!(error instanceof ApiError)) {
             await discardDownload(editionId, kind);
           }

@@ -169,6 +169,10 @@ async function buildDatabase<Row>(
       writtenCount === rowCount,
       `${pageDirectory} has ${writtenCount} rows, expected ${rowCount}`,
     );
+  } catch (error) {
+    throw String(error).includes('UNIQUE constraint failed')
+      ? createCorruptionError(`${pageDirectory} repeats an ID`, error)
+      : error;
   } finally {
     await database.close();
   }

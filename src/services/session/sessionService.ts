@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { getAccountPageUrl, redeemCode } from '@/api/auth';
 import { createApiClient, type ApiClient } from '@/api/client';
 import { ApiError } from '@/api/errors';
+import { createSerialQueue } from '@/platform/createSerialQueue';
 import type { Adapters } from '@/platform/types';
 import { readJson, writeJson } from '../jsonStorage';
 import { requestAuthorizationCode } from './authorizationCode';
@@ -32,8 +33,12 @@ export function createSessionService(apiUrl: string, adapters: Adapters) {
   const { keyValueStorage, keychain, browser } = adapters;
   const client = createApiClient(apiUrl);
   const tokenManager = createTokenManager(client, keychain);
+  const enqueueWrite = createSerialQueue();
 
-  const saveAccount = (account: Account | null) =>
+  const readAccount = async () =>
+    (await readJson(keyValueStorage, STORAGE_KEY, sessionSchema)).account;
+
+  const writeAccount = (account: Account | null) =>
     writeJson(keyValueStorage, STORAGE_KEY, { account });
 
   const discardTokens = () =>
@@ -44,20 +49,23 @@ export function createSessionService(apiUrl: string, adapters: Adapters) {
       );
 
   return {
-    saveAccount,
     runAuthorized: tokenManager.runAuthorized,
 
     async loadAccount(): Promise<Account | null> {
-      const session = await readJson(
-        keyValueStorage,
-        STORAGE_KEY,
-        sessionSchema,
-      );
-      if (!session.account) {
+      const account = await readAccount();
+      if (!account) {
         void discardTokens();
       }
-      return session.account;
+      return account;
     },
+
+    /** Does nothing once `account` has signed out. */
+    updateAccount: (account: Account) =>
+      enqueueWrite(async () => {
+        if ((await readAccount())?.userId === account.userId) {
+          await writeAccount(account);
+        }
+      }),
 
     /** Returns null when the user dismisses the browser. An unpaid account is rejected and not stored. */
     async signIn(language: string): Promise<Account | null> {
@@ -73,12 +81,12 @@ export function createSessionService(apiUrl: string, adapters: Adapters) {
       }
       const account = { userId, displayName, isPaidMember };
       await tokenManager.replaceTokens(reply);
-      await saveAccount(account);
+      await enqueueWrite(() => writeAccount(account));
       return account;
     },
 
     async signOut(): Promise<void> {
-      await saveAccount(null);
+      await enqueueWrite(() => writeAccount(null));
       await discardTokens();
     },
 

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { omitKey } from '@/domain/collections';
 import {
+  createPausedJob,
   getJobKey,
   type DownloadJob,
   type DownloadProgress,
@@ -85,7 +86,14 @@ export function createDownloadsStore(
 
   async function getPartialBytes(editionId: string, kind: ArchiveKind) {
     const edition = findEdition(editionId);
-    return edition ? services.downloads.getPartialBytes(edition, kind) : 0;
+    try {
+      return edition
+        ? await services.downloads.getPartialBytes(edition, kind)
+        : 0;
+    } catch (error) {
+      console.warn('Measuring the partial file failed', error);
+      return 0;
+    }
   }
 
   function findEdition(editionId: string): Edition | undefined {
@@ -108,6 +116,12 @@ export function createDownloadsStore(
   ): Promise<void> {
     const jobKey = getJobKey(editionId, kind);
     const { fetchEditions, applyInstallationChange } = editions.getState();
+    // A later operation sets the job's state itself, without waiting for this one to stop.
+    const endJob = (job: DownloadJob | null) => {
+      if (operations.get(jobKey)?.controller.signal === signal) {
+        setJob(jobKey, job);
+      }
+    };
     try {
       if (canStart(editionId, kind)) {
         const change = await services.downloads.downloadArchive({
@@ -120,16 +134,19 @@ export function createDownloadsStore(
         });
         await applyInstallationChange(change);
       }
-      setJob(jobKey, null);
+      endJob(null);
     } catch (error) {
       const bytesDone = await getPartialBytes(editionId, kind);
       if (signal.aborted) {
-        setJob(jobKey, bytesDone > 0 ? { state: 'paused', bytesDone } : null);
+        endJob(createPausedJob(bytesDone));
         return;
       }
       console.warn(`Downloading ${jobKey} failed`, error);
-      const failure = getDownloadFailure(error);
-      setJob(jobKey, { state: 'failed', bytesDone, failure });
+      endJob({
+        state: 'failed',
+        bytesDone,
+        failure: getDownloadFailure(error),
+      });
       const retryJob = () =>
         void store.getState().startDownload(editionId, kind);
       session.getState().reportFailure(error, retryJob);
@@ -144,7 +161,7 @@ export function createDownloadsStore(
     );
     for (const [jobKey, bytesDone] of sizes) {
       if (!operations.has(jobKey)) {
-        setJob(jobKey, { state: 'paused', bytesDone });
+        setJob(jobKey, createPausedJob(bytesDone));
       }
     }
     await services.editions.removeOrphanedDirectories();
@@ -175,21 +192,21 @@ export function createDownloadsStore(
 
     cancelDownload: (editionId, kind) => {
       const jobKey = getJobKey(editionId, kind);
-      return runExclusive([jobKey], async () => {
-        setJob(jobKey, { state: 'cancelled' });
-        await services.downloads.discardDownload(editionId, kind);
-      });
+      setJob(jobKey, { state: 'cancelled' });
+      return runExclusive([jobKey], () =>
+        services.downloads.discardDownload(editionId, kind),
+      );
     },
 
     deleteArchive: (editionId, kind) => {
       const kinds = kind === 'data' ? ARCHIVE_KINDS : [kind];
       const jobKeys = kinds.map(deleted => getJobKey(editionId, deleted));
+      jobKeys.forEach(jobKey => setJob(jobKey, null));
       return runExclusive(jobKeys, async () => {
         const change = await services.editions.uninstallArchives(
           editionId,
           kinds,
         );
-        jobKeys.forEach(jobKey => setJob(jobKey, null));
         await editions.getState().applyInstallationChange(change);
         for (const deleted of kinds) {
           await services.downloads.discardDownload(editionId, deleted);
@@ -215,6 +232,11 @@ export function createDownloadsStore(
   session.subscribe(({ account }, previous) => {
     if (account?.userId !== previous.account?.userId) {
       operations.forEach(({ controller }) => controller.abort());
+      for (const [jobKey, job] of store.getState().jobs) {
+        if (job.state === 'failed') {
+          setJob(jobKey, createPausedJob(job.bytesDone));
+        }
+      }
     }
   });
   return store;

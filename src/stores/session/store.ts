@@ -89,7 +89,7 @@ export function createSessionStore(service: SessionService) {
       const updatedAccount = { ...account, isPaidMember };
       set({ account: updatedAccount });
       service
-        .saveAccount(updatedAccount)
+        .updateAccount(updatedAccount)
         .catch((error: unknown) =>
           console.warn('Saving the account failed', error),
         );
