@@ -11,10 +11,11 @@ Promise.withResolvers ??= () => {
 
 const config = getDefaultConfig(__dirname);
 
-// The Python environment and generated data hold many files and no modules.
+// The Python environment and generated output hold many files and no modules.
 config.resolver.blockList = [
   ...config.resolver.blockList,
   /[\\/]\.(venv|data|mypy_cache)([\\/]|$)/,
+  /[\\/](build[\\/]screenshots|test-results)([\\/]|$)/,
 ];
 
 module.exports = config;
