@@ -6,6 +6,7 @@ import { App } from '@/App';
 
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { saveDeviceState } from './device';
+import { installTextInputState } from './textInputState';
 import { applyTextScale, installTextScale } from './textScale';
 
 async function startServiceWorker(): Promise<void> {
@@ -31,6 +32,7 @@ async function startPreview(): Promise<void> {
     applyTextScale();
   };
   installTextScale();
+  installTextInputState();
   const adapters = createPreviewAdapters();
   const [apiUrl] = await Promise.all([
     fetchApiUrl(),

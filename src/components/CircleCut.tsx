@@ -30,15 +30,14 @@ export function CircleCut({
   const styles = useStyles();
   const uri = useCutUri(circle);
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  const hasImage = uri !== null && uri !== failedUri;
   return (
     <View
       aria-hidden
       style={[styles.frame, { width, height: width / CUT_ASPECT_RATIO }]}
     >
       <View style={[styles.content, isDimmed && styles.dimmed]}>
-        {uri === null || uri === failedUri ? (
-          <CutPlaceholder circle={circle} width={width} />
-        ) : (
+        {hasImage ? (
           <Image
             source={{ uri }}
             // Clears the previous circle's image when a list recycles this cell.
@@ -49,12 +48,17 @@ export function CircleCut({
             onError={() => setFailedUri(uri)}
             style={styles.image}
           />
+        ) : (
+          <CutPlaceholder circle={circle} width={width} />
         )}
       </View>
       {hasTick && <VisitedTick isVisited size={Math.max(20, width * 0.33)} />}
       {colorIndex !== null && (
         <ColorBand colorIndex={colorIndex} style={styles.band} />
       )}
+      <View
+        style={[styles.border, hasImage && !isDimmed && styles.strongBorder]}
+      />
     </View>
   );
 }
@@ -64,11 +68,18 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.outline,
     borderRadius: radius.cut,
     backgroundColor: colors.background,
   },
+  // Drawn over the image, so that it covers the frame that cuts have.
+  border: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.cut,
+  },
+  strongBorder: { borderColor: colors.cutBorder },
   content: { position: 'absolute', inset: 0 },
   dimmed: { opacity: opacities.visited },
   image: { flex: 1 },

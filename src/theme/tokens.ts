@@ -18,6 +18,7 @@ export const lightColors = {
   onInverse: '#F4F1E8',
   inverseAccent: '#74D38E',
   sheet: '#FFFFFF',
+  cutBorder: '#3A3832',
   shadow: 'rgba(60, 48, 20, 0.18)',
 };
 
@@ -42,6 +43,7 @@ export const darkColors: Colors = {
   onInverse: '#1C1B18',
   inverseAccent: '#1A6B35',
   sheet: '#1D1C18',
+  cutBorder: '#35332C',
   shadow: 'rgba(0, 0, 0, 0.5)',
 };
 

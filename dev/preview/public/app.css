@@ -49,3 +49,8 @@ textarea {
   outline: none;
   resize: none;
 }
+
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -9,26 +9,30 @@ import { spacing } from '@/theme/tokens';
 import { Chip } from '@/ui/Chip';
 import { IconButton } from '@/ui/IconButton';
 import { ScreenTitle } from '@/ui/ScreenTitle';
+import { ChecklistFilters } from './ChecklistFilters';
 
 export function ChecklistHeader() {
   const { t } = useTranslation();
   const hasEntries = useAppStore('checklistView', view => view.entryCount > 0);
   const { filter, changeFilter } = useChecklistFilter();
   return (
-    <ScreenTitle title={t('checklist.title')}>
-      {hasEntries && (
-        <>
-          <Chip
-            role="checkbox"
-            icon="eye-off-outline"
-            label={t('checklist.hideVisited')}
-            isSelected={filter.hideVisited}
-            onPress={() => changeFilter({ hideVisited: !filter.hideVisited })}
-          />
-          <ShareButton />
-        </>
-      )}
-    </ScreenTitle>
+    <>
+      <ScreenTitle title={t('checklist.title')}>
+        {hasEntries && (
+          <>
+            <Chip
+              role="checkbox"
+              icon="eye-off-outline"
+              label={t('checklist.hideVisited')}
+              isSelected={filter.hideVisited}
+              onPress={() => changeFilter({ hideVisited: !filter.hideVisited })}
+            />
+            <ShareButton />
+          </>
+        )}
+      </ScreenTitle>
+      {hasEntries && <ChecklistFilters />}
+    </>
   );
 }
 

@@ -25,7 +25,12 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>) {
 
 const getItemType = (item: ListItem) => typeof item;
 
-export function ChecklistList({ header }: { header?: ReactElement }) {
+interface Props {
+  header: ReactElement | null;
+  footer: ReactElement | null;
+}
+
+export function ChecklistList({ header, footer }: Props) {
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const listItems = useAppStore('checklistView', view => view.listItems);
   const filter = useAppStore('checklistView', view => view.filter);
@@ -51,7 +56,8 @@ export function ChecklistList({ header }: { header?: ReactElement }) {
       stickyHeaderIndices={headerIndexes}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListHeaderComponent={header}
-      contentContainerStyle={styles.content}
+      ListFooterComponent={footer}
+      contentContainerStyle={footer ? undefined : styles.content}
     />
   );
 }

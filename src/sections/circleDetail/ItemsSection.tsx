@@ -127,7 +127,7 @@ interface ActionRowProps {
 
 function ActionRow({ icon, label, onPress }: ActionRowProps) {
   return (
-    <Touchable onPress={onPress} style={styles.action}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
       <Icon name={icon} color="accent" />
       <Text variant="bodyStrong" color="accent" style={styles.actionLabel}>
         {label}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { CircleRowsSkeleton } from '@/components/CircleRowsSkeleton';
 import { LoadError } from '@/components/LoadError';
 import { DEFAULT_FILTER } from '@/domain/checklist';
@@ -8,23 +7,14 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChecklistFilter } from '@/hooks/useChecklistFilter';
 import { Divider } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { ChecklistFilters } from './ChecklistFilters';
-import { ChecklistList } from './ChecklistList';
 
-// On a shorter window, fixed filters would leave room for only two rows.
-const MIN_HEIGHT_FOR_FIXED_FILTERS = 700;
-
-export function ChecklistBody() {
+/** What the screen shows in place of the list when it has no rows. */
+export function ChecklistPlaceholder() {
   const { t } = useTranslation();
   const { openTab } = useAppNavigation();
-  const { height, fontScale } = useWindowDimensions();
   const status = useAppStore('checklist', state => state.status);
   const loadChecklist = useAppStore('checklist', state => state.loadChecklist);
   const hasEntries = useAppStore('checklistView', view => view.entryCount > 0);
-  const hasRows = useAppStore(
-    'checklistView',
-    view => view.listItems.length > 0,
-  );
 
   if (status === 'loading') {
     return <CircleRowsSkeleton />;
@@ -44,18 +34,10 @@ export function ChecklistBody() {
       />
     );
   }
-  if (hasRows && height / fontScale < MIN_HEIGHT_FOR_FIXED_FILTERS) {
-    return <ChecklistList header={<ChecklistFilters />} />;
-  }
-  return (
-    <>
-      <ChecklistFilters />
-      {hasRows ? <ChecklistList /> : <NoRows />}
-    </>
-  );
+  return <NoMatches />;
 }
 
-function NoRows() {
+function NoMatches() {
   const { t } = useTranslation();
   const { changeFilter } = useChecklistFilter();
   const areAllVisited = useAppStore(
