@@ -16,6 +16,7 @@ import {
 import { ApiClient } from './api';
 import { ApiServer } from './apiServer';
 import { AppDriver } from './appDriver';
+import { ChecklistDriver } from './checklist';
 import { createPhoneEmulator, type PhoneSize } from './phones';
 import { readSampleEdition, type SampleEdition } from './sampleEdition';
 import { Touch } from './touch';
@@ -33,6 +34,7 @@ interface TestFixtures {
   emulatePhone: (size: PhoneSize) => Promise<void>;
   /** Not started until the test calls one of its `start` methods. */
   app: AppDriver;
+  checklist: ChecklistDriver;
 }
 
 interface WorkerFixtures {
@@ -119,6 +121,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await use(new AppDriver(page, t, account));
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);
   },
+
+  checklist: ({ page, t, app, touch }, use) =>
+    use(new ChecklistDriver(page, t, app, touch)),
 });
 
 export { expect };

@@ -1,0 +1,88 @@
+import { expect, test } from '../support/screenshots';
+
+const MEMO = 'Two copies, one for my sister.\nSells out early 🔥';
+
+test('checklist', async ({
+  app,
+  capture,
+  checklist,
+  edition,
+  page,
+  t,
+  touch,
+}) => {
+  const findAt = (spaceNo: number, side: string, blockCode = 'A') =>
+    edition.findCircle(
+      circle =>
+        circle.blockCode === blockCode &&
+        circle.spaceNo === spaceNo &&
+        circle.side === side,
+    );
+  const featured = findAt(12, 'b');
+  await app.startWithArchives();
+  await app.openTab('Checklist');
+  await capture('empty');
+
+  await checklist.addCircle(findAt(1, 'b'), 1);
+  await checklist.addCircle(findAt(2, 'a'), 5);
+  await checklist.addCircle(findAt(10, 'a'), 7);
+  await checklist.addCircle(featured, 1);
+  await checklist.addCircle(findAt(6, 'a', 'B'), 4);
+  await checklist.addCircle(findAt(3, 'a', 'あ'), 3);
+  await checklist.addCircle(
+    edition.findCircle(({ day }) => day === 2),
+    2,
+  );
+  await checklist.openCircle(featured);
+  await checklist.getMemoField().fill(MEMO);
+  await page.getByTestId('item-row').getByRole('checkbox').first().tap();
+  await checklist.goBack();
+  await app.openTab('Checklist');
+  await capture('undo', {
+    prepare: () => checklist.getTick(findAt(2, 'a')).tap(),
+  });
+  await checklist.getTick(findAt(2, 'a')).tap();
+  await expect(app.getButton(t('common.undo'))).toBeHidden();
+  await capture('list');
+
+  await app.setDeviceState({ textScale: 1.5 });
+  await capture('large-text');
+  await app.setDeviceState({ textScale: 1 });
+
+  await touch.swipe(checklist.getRow(featured), 'left');
+  await page.waitForTimeout(500);
+  await app.getButton(t('catalog.remove')).tap();
+  await capture('remove-confirmation');
+  await app.getButton(t('common.cancel')).tap();
+
+  await page
+    .getByRole('radio', { name: t('catalog.dayNumber', { day: 1 }) })
+    .tap();
+  await page.getByRole('checkbox', { name: '9: ' }).tap();
+  await capture('no-matches');
+
+  await page.getByRole('checkbox', { name: '1: ' }).tap();
+  await capture('swiped', {
+    prepare: () => touch.swipe(checklist.getRow(findAt(1, 'b')), 'left'),
+  });
+
+  await touch.swipe(checklist.getRow(findAt(1, 'b')), 'right');
+  await checklist.getTick(findAt(1, 'b')).tap();
+  await checklist.getTick(featured).tap();
+  await page.getByRole('checkbox', { name: t('checklist.hideVisited') }).tap();
+  await expect(page.getByText(t('checklist.allVisited'))).toBeVisible();
+  await capture('all-visited');
+});
+
+test('color labels', async ({ app, capture, page, t }) => {
+  const getField = (colorIndex: number) =>
+    page.getByRole('textbox', {
+      name: t('catalog.colorNumber', { colorIndex }),
+    });
+  await app.startSignedIn();
+  await app.getButton(t('checklist.colorLabels.title')).tap();
+  await getField(1).fill('Must buy');
+  await getField(2).fill('おつかい');
+  await getField(3).fill('A label that is far too long');
+  await capture('color-labels');
+});
