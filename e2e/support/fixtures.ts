@@ -17,6 +17,7 @@ import { ApiClient } from './api';
 import { ApiServer } from './apiServer';
 import { AppDriver } from './appDriver';
 import { ChecklistDriver } from './checklist';
+import { MapDriver } from './map';
 import { createPhoneEmulator, type PhoneSize } from './phones';
 import { readSampleEdition, type SampleEdition } from './sampleEdition';
 import { Touch } from './touch';
@@ -35,6 +36,7 @@ interface TestFixtures {
   /** Not started until the test calls one of its `start` methods. */
   app: AppDriver;
   checklist: ChecklistDriver;
+  map: MapDriver;
 }
 
 interface WorkerFixtures {
@@ -107,6 +109,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   touch: async ({ context, page }, use) => {
     await use(new Touch(await context.newCDPSession(page)));
   },
+
+  map: ({ page, t, touch }, use) => use(new MapDriver(page, t, touch)),
 
   emulatePhone: async ({ page }, use) => {
     await use(await createPhoneEmulator(page));

@@ -36,6 +36,17 @@ export class Touch {
     await this.dispatch('touchEnd', []);
   }
 
+  /** Queues all four events at once, so that a slow machine adds no delay between the taps. */
+  async doubleTap(target: Target): Promise<void> {
+    const point = await resolvePoint(target);
+    await Promise.all([
+      this.dispatch('touchStart', [point]),
+      this.dispatch('touchEnd', []),
+      this.dispatch('touchStart', [point]),
+      this.dispatch('touchEnd', []),
+    ]);
+  }
+
   async longPress(target: Target): Promise<void> {
     await this.dispatch('touchStart', [await resolvePoint(target)]);
     await setTimeout(LONG_PRESS_MS);

@@ -6,7 +6,7 @@ import { useTheme } from '@/theme/theme';
 import { RegionSvg } from '@/ui/RegionSvg';
 
 /** Low enough for the table's number to show through. */
-export const SPACE_FILL_OPACITY = 0.8;
+export const SPACE_FILL_OPACITY = 0.75;
 
 // In table sizes.
 const RING_RADIUS = 0.8;

@@ -1,7 +1,7 @@
 import { clamp, getCenter, type Point, type Rect, type Size } from './geometry';
 
 // Each zoom level is the size of a table on screen, in dp.
-export const DEFAULT_TABLE_DP = 48;
+export const DEFAULT_TABLE_DP = 44;
 export const MAX_TABLE_DP = 132;
 /** Between these sizes, color marks fade into cuts. */
 export const CUT_FADE_TABLE_DP = { start: 18, end: 22 };
@@ -173,16 +173,11 @@ export function getRenderWindow(
   const level = Math.floor(Math.log2(maxScale / viewport.scale));
   const resolution = maxScale / 2 ** Math.max(level, 0);
   const tileSize = TILE_DP / resolution;
-  const start = toHallPoint(viewport, { x: 0, y: 0 });
-  const end = toHallPoint(viewport, { x: viewSize.width, y: viewSize.height });
-  // The region extends at least half a tile beyond each edge of the view.
-  const x = (Math.round(start.x / tileSize) - 1) * tileSize;
-  const y = (Math.round(start.y / tileSize) - 1) * tileSize;
-  const cutRegion = {
-    x,
-    y,
-    width: (Math.round(end.x / tileSize) + 1) * tileSize - x,
-    height: (Math.round(end.y / tileSize) + 1) * tileSize - y,
-  };
-  return { hasMarks, cutRegion, resolution };
+  const center = toHallPoint(viewport, getCenter({ x: 0, y: 0, ...viewSize }));
+  // The scale is at least half the resolution, so the view shows at most twice its size in dp.
+  const width = (2 * viewSize.width) / resolution + 2 * tileSize;
+  const height = (2 * viewSize.height) / resolution + 2 * tileSize;
+  const x = Math.round(center.x / tileSize) * tileSize - width / 2;
+  const y = Math.round(center.y / tileSize) * tileSize - height / 2;
+  return { hasMarks, cutRegion: { x, y, width, height }, resolution };
 }

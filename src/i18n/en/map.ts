@@ -7,7 +7,7 @@ export const map = {
   previous: 'Previous unvisited circle',
   next: 'Next unvisited circle',
   nextCaption: 'Next · {{count, number}} left in this hall',
-  selectedCaption: 'Selected · {{count, number}} left in this hall',
+  selectedCaption: 'Selected · {{count, number}} left here',
   selected: 'Selected',
   nothingChecked: 'Nothing checked in this hall',
   nothingCheckedHint: 'Tap a space to see who is there',

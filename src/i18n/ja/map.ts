@@ -10,7 +10,7 @@ export const map: Translation<typeof english> = {
   previous: '前の未訪問サークル',
   next: '次の未訪問サークル',
   nextCaption: '次 · このホールは残り{{count, number}}',
-  selectedCaption: '選択中 · このホールは残り{{count, number}}',
+  selectedCaption: '選択中 · 残り{{count, number}}',
   selected: '選択中',
   nothingChecked: 'このホールはチェックなし',
   nothingCheckedHint: 'スペースをタップでサークルを表示',

@@ -95,7 +95,7 @@ function MiniMap({ hall, circle }: { hall: Hall; circle: Circle }) {
       <SpaceHighlight
         table={circle}
         side={circle.side}
-        fill={colorIndex ? checklistColors[colorIndex].fill : colors.accent}
+        fill={colorIndex ? checklistColors[colorIndex].fill : colors.outline}
       />
     </View>
   );

@@ -160,7 +160,7 @@ function CircleHighlight({ hall, circle, resolution }: CircleHighlightProps) {
       <SpaceHighlight
         table={table}
         side={circle.side}
-        fill={colorIndex === null ? colors.accent : undefined}
+        fill={colorIndex === null ? colors.outline : undefined}
         resolution={resolution}
       />
     )

@@ -46,9 +46,12 @@ export function useMapSelection() {
   const listUnvisited = () =>
     listUnvisitedCircles(checklist.getState().entries);
 
+  const findFirstUnvisited = (areaId: number) =>
+    listUnvisited().find(circle => circle.areaId === areaId) ?? null;
+
   function selectArea(areaId: number): void {
-    const circle = listUnvisited().find(other => other.areaId === areaId);
-    setSelection({ areaId, circle: circle ?? null, isRequested: false });
+    const circle = findFirstUnvisited(areaId);
+    setSelection({ areaId, circle, isRequested: false });
   }
 
   function selectCircle(circle: CircleSummary): void {
@@ -72,6 +75,15 @@ export function useMapSelection() {
       navigation.setParams({ focusedCircleId: undefined });
     }
   }, [circleId, navigation, request.status]);
+
+  // A hall that had nothing left to visit opens on what was checked in the meantime.
+  useEffect(() =>
+    navigation.addListener('focus', () => {
+      if (selection?.circle === null && findFirstUnvisited(selection.areaId)) {
+        selectArea(selection.areaId);
+      }
+    }),
+  );
 
   return { selection, request, selectArea, selectCircle };
 }
