@@ -9,7 +9,7 @@ import { formatCircle, formatSpaceCode } from '@/i18n/catalogText';
 import { createThemedStyles } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 import { Text } from '@/ui/Text';
-import { GestureTouchable } from '@/ui/Touchable';
+import { GestureTouchable, Touchable } from '@/ui/Touchable';
 import { CircleCut } from './CircleCut';
 import { ColorBand } from './ColorBand';
 import { VisitedTick } from './VisitedTick';
@@ -110,7 +110,7 @@ export function CircleRow({
         </View>
       </GestureTouchable>
       {(colorIndex !== null || isVisited) && (
-        <GestureTouchable
+        <Touchable
           role="checkbox"
           aria-checked={isVisited}
           aria-label={t('catalog.visitedCircle', { circle: circleText })}
@@ -118,7 +118,7 @@ export function CircleRow({
           style={styles.tick}
         >
           <VisitedTick isVisited={isVisited} size={30} />
-        </GestureTouchable>
+        </Touchable>
       )}
     </View>
   );

@@ -35,14 +35,16 @@ export function Touchable({
   );
 }
 
-/** A Touchable for use inside a pan or swipe gesture, which cancels the press. */
+/** A Touchable for use inside a pan or swipe gesture, which cancels the press. Its role is always 'button'. */
 export function GestureTouchable({
   style,
   ...props
-}: Omit<GesturePressableProps, keyof StaticProps> & StaticProps) {
+}: Omit<GesturePressableProps, keyof StaticProps | 'role'> & StaticProps) {
   return (
     <GesturePressable
       role="button"
+      // Only core components translate aria-label, and this one is a native button.
+      accessibilityLabel={props['aria-label']}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />
