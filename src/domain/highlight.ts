@@ -8,7 +8,6 @@ export interface TextSpan {
 // A code point with the marks that folding can combine with it.
 const CHARACTER = /.[\p{M}ﾞﾟ゛゜]*/gu;
 const NARROW_CHARACTER = /^[ -\u024F\uFF61-\uFF9F]$/;
-const CONTEXT_COLUMN_COUNT = 8;
 
 /**
  * Splits `text`, put on one line, into spans that do and do not match the folded `terms`.
@@ -39,7 +38,7 @@ export function highlightTerms(
     firstMatch?.isMatch &&
     countColumns(prefix.text + firstMatch.text) > visibleColumnCount
   ) {
-    prefix.text = shortenPrefix(prefix.text);
+    prefix.text = shortenPrefix(prefix.text, visibleColumnCount / 2);
   }
   return spans;
 }
@@ -64,10 +63,10 @@ function findMatchedIndexes(characters: string[], terms: string[]) {
   return matchedIndexes;
 }
 
-function shortenPrefix(prefix: string): string {
+function shortenPrefix(prefix: string, maxColumnCount: number): string {
   let context = '';
   for (const character of prefix.match(CHARACTER)?.reverse() ?? []) {
-    if (countColumns(character + context) > CONTEXT_COLUMN_COUNT) {
+    if (countColumns(character + context) > maxColumnCount) {
       return `…${context}`;
     }
     context = character + context;

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { UntestedFormatBanner } from '@/components/UntestedFormatBanner';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { spacing } from '@/theme/tokens';
 import { EmptyState } from '@/ui/EmptyState';
 import { BlockHeader } from './BlockHeader';
 import { BlockPager } from './BlockPager';
@@ -26,8 +29,13 @@ export function BlockBrowser() {
   return (
     <>
       <BlockHeader {...selection} />
+      <UntestedFormatBanner style={styles.banner} />
       <BlockStrip {...selection} />
       <BlockPager key={block.day} {...selection} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

@@ -4,6 +4,7 @@ import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { CircleCut } from '@/components/CircleCut';
 import { formatSpace, type CircleSummary } from '@/domain/catalog';
 import { createReference } from '@/domain/checklist';
+import { useAppStore } from '@/hooks/appContext';
 import { useCircleActions } from '@/hooks/useCircleActions';
 import { useColorLabel } from '@/hooks/useColorLabel';
 import { useEntry } from '@/hooks/useEntry';
@@ -30,6 +31,7 @@ export const CutCell = memo(function CutCell({
   const { t } = useTranslation();
   const actions = useCircleActions();
   const getColorLabel = useColorLabel();
+  const hasCuts = useAppStore('catalog', state => state.cutsDirectory !== null);
   const entry = useEntry(circle.id);
   const colorIndex = entry?.colorIndex ?? null;
   const isVisited = entry?.visited ?? false;
@@ -70,7 +72,8 @@ export const CutCell = memo(function CutCell({
         isDimmed={isVisited}
         hasTick={isVisited}
       />
-      <Text variant="smallCode">{formatSpace(circle)}</Text>
+      {/* A grid of placeholders shows the space numbers already. */}
+      {hasCuts && <Text variant="smallCode">{formatSpace(circle)}</Text>}
     </GestureTouchable>
   );
 });

@@ -23,7 +23,7 @@ export function CutGridSkeleton() {
 const styles = StyleSheet.create({
   grid: {
     flex: 1,
-    gap: 27,
+    gap: spacing.xl,
     overflow: 'hidden',
     paddingHorizontal: spacing.lg,
   },

@@ -36,7 +36,11 @@ export function RecentSearches({ queries, onSelect }: Props) {
         <View>
           {queries.map(query => (
             <View key={query} style={styles.row}>
-              <Touchable onPress={() => onSelect(query)} style={styles.query}>
+              <Touchable
+                aria-label={query}
+                onPress={() => onSelect(query)}
+                style={styles.query}
+              >
                 <Icon name="history" size={20} color="muted" />
                 <Text numberOfLines={1} style={styles.text}>
                   {query}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, useWindowDimensions } from 'react-native';
 import { CircleRow } from '@/components/CircleRow';
 import { createReference } from '@/domain/checklist';
 import { highlightTerms, type TextSpan } from '@/domain/highlight';
@@ -8,11 +8,12 @@ import type { SearchScope } from '@/domain/search';
 import { findMatchedFields, type SearchHit } from '@/domain/searchMatch';
 import { formatDay } from '@/i18n/catalogText';
 import { createThemedStyles } from '@/theme/theme';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '@/theme/tokens';
 import { Text } from '@/ui/Text';
 
-// The half-width columns that fit on a 320 dp screen, after the field's label.
-const NAME_COLUMN_COUNT = 22;
-const FIELD_COLUMN_COUNT = 16;
+// The band, the cut and the tick.
+const NON_TEXT_WIDTH = 150;
+const FIELD_LABEL_COLUMN_COUNT = 12;
 
 interface Props {
   hit: SearchHit;
@@ -29,17 +30,26 @@ export const ResultRow = memo(function ResultRow({
   onOpen,
 }: Props) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  // Estimates the half-width characters that fit on a line.
+  const countColumns = (variant: TextVariant) =>
+    (2 * (width - NON_TEXT_WIDTH)) /
+    (typography[variant].fontSize * Math.min(fontScale, MAX_FONT_SCALE));
   const { circle } = hit;
   const nameSpans = highlightTerms(
     circle.name,
     scopes.includes('name') ? terms : [],
-    NAME_COLUMN_COUNT,
+    countColumns('bodyStrong'),
   );
   const matchLines = findMatchedFields(hit, terms, scopes)
     .filter(field => field.kind !== 'name')
     .map(({ kind, text }) => [
       { text: `${t(`search.fields.${kind}`)}: `, isMatch: false },
-      ...highlightTerms(text, terms, FIELD_COLUMN_COUNT),
+      ...highlightTerms(
+        text,
+        terms,
+        countColumns('caption') - FIELD_LABEL_COLUMN_COUNT,
+      ),
     ]);
   const lines =
     matchLines.length > 0
