@@ -20,6 +20,7 @@ import { ChecklistDriver } from './checklist';
 import { MapDriver } from './map';
 import { createPhoneEmulator, type PhoneSize } from './phones';
 import { readSampleEdition, type SampleEdition } from './sampleEdition';
+import { SyncDriver } from './sync';
 import { Touch } from './touch';
 
 interface TestFixtures {
@@ -36,6 +37,7 @@ interface TestFixtures {
   /** Not started until the test calls one of its `start` methods. */
   app: AppDriver;
   checklist: ChecklistDriver;
+  sync: SyncDriver;
   map: MapDriver;
 }
 
@@ -128,6 +130,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   checklist: ({ page, t, app, touch }, use) =>
     use(new ChecklistDriver(page, t, app, touch)),
+
+  sync: ({ page, t, app, api }, use) => use(new SyncDriver(page, t, app, api)),
 });
 
 export { expect };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ToastHost } from '@/components/ToastHost';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { AboutSection } from '@/sections/settings/AboutSection';
@@ -8,6 +8,7 @@ import { AccountSection } from '@/sections/settings/AccountSection';
 import { ColorLabelsRow } from '@/sections/settings/ColorLabelsRow';
 import { DisplaySection } from '@/sections/settings/DisplaySection';
 import { EditionSection } from '@/sections/settings/EditionSection';
+import { ChecklistSection } from '@/sections/settings/sync/ChecklistSection';
 import { spacing } from '@/theme/tokens';
 import { Screen } from '@/ui/Screen';
 import { ScreenTitle } from '@/ui/ScreenTitle';
@@ -17,13 +18,16 @@ export function SettingsScreen() {
   useLiveUpdates();
   return (
     <Screen>
-      <ScreenTitle title={t('common.tabs.Settings')} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <EditionSection />
-        <ColorLabelsRow />
-        <DisplaySection />
-        <AccountSection />
-        <AboutSection />
+      <ScrollView>
+        <ScreenTitle title={t('common.tabs.Settings')} />
+        <View style={styles.content}>
+          <EditionSection />
+          <ChecklistSection />
+          <ColorLabelsRow />
+          <DisplaySection />
+          <AccountSection />
+          <AboutSection />
+        </View>
       </ScrollView>
       <ToastHost />
       <AccessPromptSheet />

@@ -5,6 +5,7 @@ import { createDownloadService } from './downloads/downloadService';
 import { createEditionService } from './editions/editionService';
 import { createLiveUpdateService } from './liveUpdates';
 import { createSessionService } from './session/sessionService';
+import { createSyncService } from './sync/syncService';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
@@ -21,5 +22,6 @@ export async function createServices(apiUrl: string, adapters: Adapters) {
     downloads: createDownloadService(apiUrl, adapters, session, editions),
     liveUpdates: createLiveUpdateService(apiUrl, session),
     checklist: createChecklistService(userDatabase),
+    sync: createSyncService(userDatabase, session, adapters.crypto),
   };
 }

@@ -11,6 +11,7 @@ import { createPreferencesStore } from './preferences/store';
 import { createSessionStore } from './session/store';
 import { createSettingsStore } from './settings/store';
 import { createStartupStore } from './startup/store';
+import { createSyncStore } from './sync/store';
 import { createToastStore } from './toast/store';
 
 export type Stores = ReturnType<typeof createStores>;
@@ -45,6 +46,12 @@ export function createStores(services: Services) {
     ),
     checklist,
     memoDrafts,
+    sync: createSyncStore(services.sync, {
+      session,
+      preferences,
+      checklist,
+      memoDrafts,
+    }),
     checklistView: createChecklistViewStore(checklist, preferences, catalog),
     circleSheet: createCircleSheetStore(),
     toast: createToastStore(),

@@ -1,10 +1,19 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +23,9 @@ import { Text } from './Text';
 
 const ANIMATION = { duration: durations.long };
 
+// bottom-sheet takes its footer as a component, which remounts unless it is a stable one.
+const FooterContext = createContext<ReactNode>(null);
+
 interface Props {
   isOpen: boolean;
   /** Called for a drag down, a tap on the backdrop and Android's back button. */
@@ -21,6 +33,10 @@ interface Props {
   title: string;
   /** Leaves `title` to screen readers, for content that has its own heading. */
   isTitleHidden?: boolean;
+  /** For a long list: `children` is one of bottom-sheet's scrollables, and shows its own heading. */
+  hasScrollableChild?: boolean;
+  /** Stays at the bottom, over a scrollable child that sets `enableFooterMarginAdjustment`. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -54,6 +70,8 @@ function MountedSheet({
   onClose,
   title,
   isTitleHidden,
+  hasScrollableChild,
+  footer,
   children,
 }: Props) {
   const styles = useStyles();
@@ -88,37 +106,44 @@ function MountedSheet({
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION}
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        enablePanDownToClose
-        enableBlurKeyboardOnGesture
-        keyboardBlurBehavior="restore"
-        onClose={isOpen ? onClose : undefined}
-        topInset={insets.top + spacing.sm}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            style={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
-            ]}
-          >
-            {!isTitleHidden && (
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-            )}
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <FooterContext value={footer}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          footerComponent={footer ? Footer : undefined}
+          enablePanDownToClose
+          enableBlurKeyboardOnGesture
+          keyboardBlurBehavior="restore"
+          onClose={isOpen ? onClose : undefined}
+          topInset={insets.top + spacing.sm}
+        >
+          {hasScrollableChild ? (
+            children
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                style={[
+                  styles.content,
+                  { paddingBottom: insets.bottom + spacing.lg },
+                ]}
+              >
+                {!isTitleHidden && (
+                  <Text role="heading" variant="heading">
+                    {title}
+                  </Text>
+                )}
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </FooterContext>
     </View>
   );
 }
@@ -133,6 +158,20 @@ function Backdrop(props: BottomSheetBackdropProps) {
       accessibilityLabel={t('common.close')}
       accessibilityHint=""
     />
+  );
+}
+
+function Footer(props: BottomSheetFooterProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props}>
+      <View
+        style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        {useContext(FooterContext)}
+      </View>
+    </BottomSheetFooter>
   );
 }
 
@@ -160,6 +199,14 @@ const useStyles = createThemedStyles(colors => ({
     marginBottom: spacing.md,
     borderRadius: radius.round,
     backgroundColor: colors.outline,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.sheet,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

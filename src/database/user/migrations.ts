@@ -29,5 +29,20 @@ export const MIGRATIONS: string[][] = [
       isPurchased INTEGER NOT NULL,
       UNIQUE (userId, editionId, circleId, itemId)
     )`,
+    `CREATE TABLE mergeBases (
+      userId TEXT NOT NULL,
+      editionId TEXT NOT NULL,
+      revision INTEGER NOT NULL,
+      exportId TEXT,
+      entriesJson TEXT NOT NULL,
+      PRIMARY KEY (userId, editionId)
+    )`,
+    `CREATE TABLE pendingExports (
+      position INTEGER PRIMARY KEY,
+      userId TEXT NOT NULL,
+      editionId TEXT NOT NULL,
+      exportId TEXT NOT NULL,
+      entriesJson TEXT NOT NULL
+    )`,
   ],
 ];

@@ -7,6 +7,7 @@ import { map } from './map';
 import { search } from './search';
 import { failures, signIn } from './session';
 import { downloads, settings } from './settings';
+import { sync } from './sync';
 
 export const en = {
   catalog,
@@ -20,4 +21,5 @@ export const en = {
   detail,
   map,
   search,
+  sync,
 };
