@@ -19,6 +19,8 @@ WEBP_QUALITY = 80
 WEBP_METHOD = 2
 # The number of cuts in memory at once.
 BATCH_SIZE = 128
+# A hall image is converted in strips, because each intermediate copy of it takes up to 31 MB.
+STRIP_HEIGHT = 100
 
 # Pillow reports a damaged file as any of these, depending on the decoder.
 DECODE_ERRORS = (OSError, SyntaxError, ValueError, Image.DecompressionBombError)
@@ -59,10 +61,18 @@ def read_hall_image(database: CatalogDatabase, name: str) -> bytes:
     output = io.BytesIO()
     try:
         with Image.open(io.BytesIO(rows[0][0]), formats=["PNG"]) as image:
-            _convert_white_to_alpha(image).save(output, "PNG")
+            _remove_white_background(image).save(output, "PNG")
     except DECODE_ERRORS as error:
         raise SourceError(f"{location}: image is not a valid PNG") from error
     return output.getvalue()
+
+
+def _remove_white_background(image: Image.Image) -> Image.Image:
+    result = Image.new("RGBA", image.size)
+    for top in range(0, image.height, STRIP_HEIGHT):
+        strip = image.crop((0, top, image.width, min(top + STRIP_HEIGHT, image.height)))
+        result.paste(_convert_white_to_alpha(strip), (0, top))
+    return result
 
 
 def _convert_white_to_alpha(image: Image.Image) -> Image.Image:
