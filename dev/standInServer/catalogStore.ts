@@ -56,6 +56,14 @@ export class CatalogStore {
     );
   }
 
+  restoreChecklist(
+    account: Account,
+    editionId: string,
+    backup: Checklist,
+  ): void {
+    this.checklists.set(getChecklistKey(account, editionId), backup);
+  }
+
   /** Returns the new revision. */
   replaceChecklist(
     account: Account,

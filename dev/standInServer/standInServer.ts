@@ -166,6 +166,19 @@ export class StandInServer {
     );
   }
 
+  /** Puts back an earlier result of `getChecklist`, as a database restore would. */
+  restoreChecklist(
+    editionId: string,
+    backup: Checklist,
+    email = DEFAULT_EMAIL,
+  ): void {
+    this.catalog.restoreChecklist(
+      this.accounts.getAccount(email),
+      editionId,
+      backup,
+    );
+  }
+
   private acceptSocket(socket: Socket): void {
     if (this.isOffline) {
       socket.resetAndDestroy();

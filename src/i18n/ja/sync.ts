@@ -9,7 +9,7 @@ export const sync: Translation<typeof english.sync> = {
   syncedToday: '最終同期 今日 {{time}}',
   syncedYesterday: '最終同期 昨日 {{time}}',
   syncedOnDate: '最終同期 {{date}} {{time}}',
-  dateWithYearFormat: 'YYYY年M月D日',
+  dateWithYearFormat: 'YYYY/M/D',
   unexportedCount_other: '未エクスポートの変更が{{count, number}}件あります',
   nothingUnexported: '未エクスポートの変更はありません',
   importHint: 'Webカタログに変更があります。インポートすると反映されます。',
