@@ -1,11 +1,13 @@
 import {
+  CORS_HEADERS,
+  editDataArchives,
   editEditionList,
   EDITIONS_URL,
   getArchiveUrl,
   refuseRequests,
+  serveDataFormat,
   stallArchive,
   tapButton,
-  withNewDataVersion,
 } from '../support/downloads';
 import { expect, test } from '../support/screenshots';
 
@@ -38,7 +40,7 @@ test('downloads', async ({ app, capture, page, t }) => {
   await stalled;
   await capture('downloading');
 
-  await editEditionList(page, withNewDataVersion);
+  await editDataArchives(page, { version: 'next' });
   await app.start();
   await app.openTab('Settings');
   await expect(cutsRow).toContainText(t('downloads.paused'));
@@ -59,6 +61,36 @@ test('downloads', async ({ app, capture, page, t }) => {
 
   await app.setDeviceState({ textScale: 1.5 });
   await capture('large-text');
+});
+
+test('unpacking, cancelled and untested format', async ({
+  app,
+  api,
+  capture,
+  page,
+  t,
+}) => {
+  await serveDataFormat(page, await api.getArchive('data'), 2);
+  await app.startWithArchives(['data']);
+  const { stalled } = await stallArchive(page, 'cuts', 1);
+  await tapButton(app.getDownloadRow('cuts'), t('downloads.download'));
+  await stalled;
+  await tapButton(app.getDownloadRow('cuts'), t('common.cancel'));
+  await expect(page.getByText(t('settings.untestedFormat'))).toBeVisible();
+  await capture('untested-format-and-cancelled');
+
+  // Verification asks for the list again when a reply is not the listed archive, and waits there.
+  await page.route(getArchiveUrl('items'), async route => {
+    await page.route(EDITIONS_URL, () => undefined);
+    await route.fulfill({ headers: CORS_HEADERS, body: 'Another archive' });
+  });
+  await tapButton(app.getDownloadRow('items'), t('downloads.download'));
+  await expect(app.getDownloadRow('items')).toContainText(
+    t('downloads.unpacking'),
+  );
+  await capture('unpacking', {
+    prepare: () => app.getDownloadRow('items').scrollIntoViewIfNeeded(),
+  });
 });
 
 test('account and sheets', async ({ app, capture, page, t }) => {

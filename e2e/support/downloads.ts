@@ -1,8 +1,13 @@
-import type { Locator, Page } from '@playwright/test';
+import { createHash } from 'node:crypto';
 
-import type { ArchiveKind, Edition } from '@/domain/editions';
+import type { Locator, Page } from '@playwright/test';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import type { ArchiveInfo, ArchiveKind, Edition } from '@/domain/editions';
 
 export const EDITIONS_URL = /\/editions$/;
+
+export const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 export function getArchiveUrl(kind: ArchiveKind): RegExp {
   return new RegExp(`/editions/\\w+/${kind}$`);
@@ -46,11 +51,38 @@ export async function editEditionList(
   });
 }
 
-export function withNewDataVersion(editions: Edition[]): Edition[] {
-  return editions.map(edition => {
-    const data = { ...edition.archives.data, version: 'next' };
-    return { ...edition, archives: { ...edition.archives, data } };
-  });
+/** Applies `changes` to the data archive of every listed edition. */
+export function editDataArchives(
+  page: Page,
+  changes: Partial<ArchiveInfo>,
+): Promise<void> {
+  return editEditionList(page, editions =>
+    editions.map(edition => {
+      const data = { ...edition.archives.data, ...changes };
+      return { ...edition, archives: { ...edition.archives, data } };
+    }),
+  );
+}
+
+/** Lists and serves the data `archive` with another format version in its manifest. */
+export async function serveDataFormat(
+  page: Page,
+  archive: Uint8Array,
+  formatVersion: number,
+): Promise<void> {
+  const files = unzipSync(archive);
+  const manifest = JSON.parse(
+    strFromU8(files['manifest.json'] ?? new Uint8Array()),
+  ) as object;
+  files['manifest.json'] = strToU8(
+    JSON.stringify({ ...manifest, formatVersion }),
+  );
+  const body = Buffer.from(zipSync(files));
+  const sha256 = createHash('sha256').update(body).digest('hex');
+  await editDataArchives(page, { size: body.length, sha256 });
+  await page.route(getArchiveUrl('data'), route =>
+    route.fulfill({ headers: CORS_HEADERS, body }),
+  );
 }
 
 /** Answers every API request of the app with an error, as the server does for a refused account. */
@@ -61,7 +93,7 @@ export async function refuseRequests(
   await page.route(/\/(editions.*|auth\/refresh)$/, route =>
     route.fulfill({
       status,
-      headers: { 'Access-Control-Allow-Origin': '*' },
+      headers: CORS_HEADERS,
       json: { code: 'refused', message: 'Refused by the test' },
     }),
   );

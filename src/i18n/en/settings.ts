@@ -46,6 +46,7 @@ export const downloads = {
   update: 'Update',
   actionLabel: '{{action}}: {{name}}',
   firstRunHint: 'Download the catalog data to open the other tabs.',
+  pausedHint: 'It continues where it stopped.',
   previousVersionWorks: 'The version on this phone still works.',
   notEnoughStorage: 'Not enough storage (need {{megabytes}} MB)',
   corruptArchive: 'The download was damaged',

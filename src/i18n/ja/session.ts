@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const signIn: Translation<typeof english.signIn> = {
   appName: 'Meguri',
-  tagline: 'カタログも、チェックリストも、配置図も。圏外でも使えます。',
+  tagline: 'カタログもリストも配置図も、\n圏外でも使えます。',
   button: 'Webカタログでログイン',
   notice:
     '$t(common.disclaimer)ご利用にはWebカタログの有料会員登録が必要です。',
@@ -22,7 +22,7 @@ export const failures: Translation<typeof english.failures> = {
   offline: '$t(common.noConnection)',
   invalidReply:
     '想定外の応答がありました。Wi-Fiへのログインが必要かもしれません。',
-  unauthorized: '続けるにはもう一度ログインしてください',
+  unauthorized: '再ログインが必要です',
   membershipRequired: 'Webカタログの有料会員登録が必要です',
   notFound: 'この開催回はWebカタログでの公開が終了しました',
   preconditionFailed: 'Webカタログが更新されました。もう一度お試しください。',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ArchiveStatus } from '@/domain/downloads';
 import type { ArchiveKind, Edition } from '@/domain/editions';
 import { formatDownloadFailure } from '@/i18n/editionText';
@@ -13,6 +13,8 @@ import { DownloadStatus } from './DownloadStatus';
 import { useArchive } from './useArchive';
 
 const TILE_SIZE = 40;
+/** The window width, at normal text size, below which the text needs the tile's space. */
+const MIN_WIDTH_FOR_TILE = 300;
 
 const ICONS: Record<ArchiveKind, IconName> = {
   data: 'book-open-variant',
@@ -56,6 +58,8 @@ export function DownloadRow({ edition, kind, onDelete }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { status, isUsable, start, cancel } = useArchive(edition, kind);
+  const { width, fontScale } = useWindowDimensions();
+  const hasTile = width / fontScale >= MIN_WIDTH_FOR_TILE;
   const { size } = edition.archives[kind];
   const name = t(`downloads.kinds.${kind}`);
   const fraction = getFraction(status, size);
@@ -85,9 +89,11 @@ export function DownloadRow({ edition, kind, onDelete }: Props) {
   return (
     <View role="group" aria-label={name} style={styles.row}>
       <View style={styles.line}>
-        <View style={styles.tile}>
-          <Icon name={ICONS[kind]} size={22} />
-        </View>
+        {hasTile && (
+          <View style={styles.tile}>
+            <Icon name={ICONS[kind]} size={22} />
+          </View>
+        )}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{name}</Text>
           <DownloadStatus status={status} size={size} />
@@ -95,21 +101,25 @@ export function DownloadRow({ edition, kind, onDelete }: Props) {
         {renderAction(mainAction)}
       </View>
       {fraction !== null && (
-        <View style={styles.indented}>
+        <View style={hasTile && styles.indented}>
           <ProgressBar key={status.state} label={name} fraction={fraction} />
         </View>
       )}
       {secondAction && (
-        <View style={[styles.line, styles.indented]}>
+        <View style={[styles.line, hasTile && styles.indented]}>
           <View style={styles.texts}>
             {errorMessage && (
               <Text role="alert" variant="caption" color="danger">
                 {errorMessage}
               </Text>
             )}
-            {isUsable && (
+            {(isUsable || status.state === 'paused') && (
               <Text variant="caption" color="muted">
-                {t('downloads.previousVersionWorks')}
+                {t(
+                  isUsable
+                    ? 'downloads.previousVersionWorks'
+                    : 'downloads.pausedHint',
+                )}
               </Text>
             )}
           </View>

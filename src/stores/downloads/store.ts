@@ -17,7 +17,7 @@ import { getDownloadFailure } from '@/services/downloads/errors';
 import type { EditionsStore } from '../editions/store';
 import type { SessionStore } from '../session/store';
 
-export const PROGRESS_INTERVAL_MS = 100;
+const PROGRESS_INTERVAL_MS = 100;
 
 export interface DownloadsState {
   /** Keyed by `getJobKey`. */
@@ -72,15 +72,26 @@ export function createDownloadsStore(
     return result;
   }
 
+  /** Shows a change of state at once, and the latest progress within a state once per interval. */
   function createProgressListener(jobKey: string, signal: AbortSignal) {
-    let lastUpdateTime = 0;
+    const getJobState = () => store.getState().jobs.get(jobKey)?.state;
+    let pendingProgress: DownloadProgress | null = null;
+
+    function flushProgress(): void {
+      if (!signal.aborted && pendingProgress?.state === getJobState()) {
+        setJob(jobKey, pendingProgress);
+      }
+      pendingProgress = null;
+    }
+
     return (progress: DownloadProgress) => {
-      const job = store.getState().jobs.get(jobKey);
-      const isDue = Date.now() - lastUpdateTime >= PROGRESS_INTERVAL_MS;
-      if (!signal.aborted && (isDue || job?.state !== progress.state)) {
-        lastUpdateTime = Date.now();
+      if (!signal.aborted && progress.state !== getJobState()) {
         setJob(jobKey, progress);
       }
+      if (!pendingProgress) {
+        setTimeout(flushProgress, PROGRESS_INTERVAL_MS);
+      }
+      pendingProgress = progress;
     };
   }
 

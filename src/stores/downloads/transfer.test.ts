@@ -72,6 +72,27 @@ it('goes through Downloading and Unpacking to Ready', async () => {
   expect([...states]).toEqual(['downloading', 'unpacking', undefined]);
 });
 
+it('does not update the store for each unzipped file', async () => {
+  const app = await startApp();
+  const { fileSystem } = app.adapters;
+  const { unzip } = fileSystem;
+  const listener = jest.fn();
+  jest
+    .spyOn(fileSystem, 'unzip')
+    .mockImplementation((path, directory, options) => {
+      const unsubscribe = app.stores.downloads.subscribe(listener);
+      for (let index = 0; index < 23_000; index += 1) {
+        options.onProgress(index / 23_000);
+      }
+      unsubscribe();
+      return unzip(path, directory, options);
+    });
+
+  await app.installArchive('cuts');
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 it('runs one job for a double tap', async () => {
   const app = await startApp();
 
