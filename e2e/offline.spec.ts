@@ -1,15 +1,12 @@
-import { ChecklistDriver } from './support/checklist';
 import { expect, test } from './support/fixtures';
 
 test('keeps the checklist and its cuts across a restart with the server stopped', async ({
   apiServer,
   app,
+  checklist,
   edition,
-  page,
-  t,
   touch,
 }) => {
-  const checklist = new ChecklistDriver(page, t, app, touch);
   const circle = edition.findCircle();
   await app.startWithArchives();
   await app.openTab('Circles');

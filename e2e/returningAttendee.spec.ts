@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { createEmail } from './support/accounts';
 import type { ApiServer } from './support/apiServer';
-import { ChecklistDriver } from './support/checklist';
 import { expect, test } from './support/fixtures';
 
 /** Ends on the account page, signed in. */
@@ -38,13 +37,10 @@ async function uploadChecklist(website: Page, rows: string[]) {
 test('shows the circles of a CSV uploaded by a new member after Import', async ({
   apiServer,
   app,
+  checklist,
   context,
   edition,
-  page,
-  t,
-  touch,
 }) => {
-  const checklist = new ChecklistDriver(page, t, app, touch);
   const firstCircle = edition.findCircle(circle => circle.blockCode === 'A');
   const secondCircle = edition.findCircle(circle => circle.blockCode === 'B');
   const website = await context.newPage();

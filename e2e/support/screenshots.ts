@@ -33,11 +33,15 @@ interface ScreenshotFixtures {
 
 async function waitUntilPainted(page: Page): Promise<void> {
   await page.waitForTimeout(ANIMATION_MS);
-  await page.waitForFunction(() =>
-    [...document.images].every(
-      image => image.complete || image.loading === 'lazy',
-    ),
-  );
+  await page.evaluate(async () => {
+    await Promise.allSettled(
+      [...document.images].map(image => {
+        // A lazy image outside the viewport would never load.
+        image.loading = 'eager';
+        return image.decode();
+      }),
+    );
+  });
 }
 
 export const test = base.extend<ScreenshotFixtures>({
