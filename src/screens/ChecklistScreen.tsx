@@ -26,6 +26,8 @@ export function ChecklistScreen() {
       <View style={styles.body}>
         {hasRows ? (
           <ChecklistList
+            // FlashList places its sticky header by the list header's height at mount.
+            key={isHeaderFixed ? 'fixed' : fontScale}
             header={isHeaderFixed ? null : <ChecklistHeader />}
             footer={isFooterFixed ? null : <ChecklistFooter />}
           />

@@ -40,6 +40,11 @@ svg {
   text-size-adjust: 100%;
 }
 
+/* react-native-web ignores maxFontSizeMultiplier, which the tab bar sets. */
+[role='tablist'] {
+  text-size-adjust: min(var(--text-scale), 120%);
+}
+
 * {
   scrollbar-width: none;
 }

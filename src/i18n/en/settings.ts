@@ -9,7 +9,6 @@ export const settings = {
   dayFormat: 'D',
   dateRange: '{{first}}–{{last}}',
   dateRangeWithYear: '{{range}}, {{year}}',
-  colorLabels: 'Color labels',
   display: 'Display',
   language: 'Language',
   languages: { system: 'System', en: 'English', ja: '日本語' },

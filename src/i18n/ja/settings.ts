@@ -12,7 +12,6 @@ export const settings: Translation<typeof english.settings> = {
   dayFormat: 'D',
   dateRange: '{{first}}〜{{last}}',
   dateRangeWithYear: '{{year}}/{{range}}',
-  colorLabels: 'カラーのラベル',
   display: '表示',
   language: '言語',
   languages: { system: '端末の設定', en: 'English', ja: '日本語' },

@@ -11,7 +11,7 @@ import { useColorLabel } from '@/hooks/useColorLabel';
 import { useEntry } from '@/hooks/useEntry';
 import { formatDay, formatHall, formatSpaceCode } from '@/i18n/catalogText';
 import { createThemedStyles } from '@/theme/theme';
-import { radius, sizes, spacing } from '@/theme/tokens';
+import { MAX_FONT_SCALE, radius, sizes, spacing } from '@/theme/tokens';
 import { Banner } from '@/ui/Banner';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -29,7 +29,10 @@ interface Props {
 export function HeroSection({ reference, listedCircle }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  // Larger text takes width from the cut, so that the space code stays on one line.
+  const cutWidth =
+    (width * CUT_WIDTH_FRACTION) / Math.min(fontScale, MAX_FONT_SCALE);
   const { openColorPicker } = useCircleActions();
   const { circleId, circle } = reference;
   const colorIndex = useEntry(circleId)?.colorIndex;
@@ -42,7 +45,7 @@ export function HeroSection({ reference, listedCircle }: Props) {
         >
           <CircleCut
             circle={circle}
-            width={Math.min(width * CUT_WIDTH_FRACTION, MAX_CUT_WIDTH)}
+            width={Math.min(cutWidth, MAX_CUT_WIDTH)}
             colorIndex={colorIndex}
           />
         </Touchable>

@@ -15,7 +15,7 @@ export function ColorLabelsRow() {
   return (
     <Card>
       <SettingsRow
-        label={t('settings.colorLabels')}
+        label={t('checklist.colorLabels.title')}
         icon="chevron-right"
         onPress={openColorLabels}
       >
