@@ -82,8 +82,11 @@ export async function saveLastKnownCircles(
   { userId, editionId }: ChecklistScope,
   circles: CircleSummary[],
 ): Promise<void> {
+  // CROSS JOIN fixes the loop order. With UPDATE FROM, SQLite scans `circles` once per entry.
   await executor.execute(
-    `UPDATE entries SET circleJson = circles.value FROM json_each(?) AS circles
+    `INSERT OR REPLACE INTO entries (userId, editionId, ${COLUMNS})
+     SELECT userId, editionId, circleId, colorIndex, visited, memoJson, updatedAt, circles.value
+     FROM json_each(?) AS circles CROSS JOIN entries
      WHERE userId = ? AND editionId = ? AND circleId = circles.value ->> 'id'`,
     [JSON.stringify(circles), userId, editionId],
   );
