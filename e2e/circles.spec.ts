@@ -14,7 +14,7 @@ async function chooseOption(page: Page, title: string, option: string) {
   await expect(page.locator('[role=dialog]')).toHaveCount(0);
 }
 
-/** Retries because a tap that lands while the strip scrolls only stops the scroll. */
+/** Retries because Chromium drops a tap that closely follows a swipe or a scroll. */
 async function selectLastBlock(page: Page) {
   const button = getBlockButtons(page).last();
   await expect(async () => {

@@ -1,6 +1,5 @@
-import { formatDay } from '@/i18n/catalogText';
-
 import { test } from '../support/screenshots';
+import { suspendDatabases } from '../support/suspendDatabases';
 
 test('circle list', async ({
   app,
@@ -53,8 +52,11 @@ test('circle list', async ({
     prepare: () => touch.swipe(page.getByTestId('pager'), 'left'),
   });
 
-  await touch.swipe(page.getByTestId('pager'), 'left');
-  await page.getByRole('button', { name: formatDay(t, 2), exact: true }).tap();
   await app.setDeviceState({ textScale: 1.5 });
   await capture('large-text');
+
+  await app.setDeviceState({ textScale: 1 });
+  await suspendDatabases(page);
+  await page.getByRole('radio').first().tap();
+  await capture('loading');
 });

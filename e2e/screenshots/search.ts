@@ -1,4 +1,5 @@
 import { expect, test } from '../support/screenshots';
+import { suspendDatabases } from '../support/suspendDatabases';
 
 test('search', async ({ app, checklist, page, t, touch, edition, capture }) => {
   async function captureQuery(
@@ -38,4 +39,9 @@ test('search', async ({ app, checklist, page, t, touch, edition, capture }) => {
 
   await app.setDeviceState({ textScale: 1.5 });
   await captureQuery('large-text', 'ねこ');
+
+  await app.setDeviceState({ textScale: 1 });
+  await app.getButton(t('search.clear')).tap();
+  await suspendDatabases(page);
+  await captureQuery('loading', 'ねこ', page.getByRole('progressbar'));
 });

@@ -5,14 +5,15 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
+  isCompact?: boolean;
   /** Controls at the trailing edge. They wrap under a title that leaves no room. */
   children?: ReactNode;
 }
 
-export function ScreenTitle({ title, children }: Props) {
+export function ScreenTitle({ title, isCompact, children }: Props) {
   return (
     <View style={styles.row}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isCompact ? 'figure' : 'title'}>
         {title}
       </Text>
       <View style={styles.controls}>{children}</View>

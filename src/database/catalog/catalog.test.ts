@@ -122,19 +122,16 @@ it('loads a block without a scan or a sort', async () => {
   expect(plan).not.toMatch(/SCAN|TEMP B-TREE/);
 });
 
-it('searches the short fields from the covering index', async () => {
+it.each([
+  [['name', 'author'], 'nameSearchTexts'],
+  [['name', 'author', 'publication'], 'shortSearchTexts'],
+])('searches %j from a covering index', async (scopes, indexName) => {
   const { catalog } = await writeCircles([{ id: 1 }]);
   const filters = [{ term: 'a', circleIdLists: [] }];
 
   const plan = await explainQuery(catalog, () =>
-    findMatchingCircleIds(
-      catalog,
-      filters,
-      ['name', 'author', 'publication'],
-      1,
-      501,
-    ),
+    findMatchingCircleIds(catalog, filters, scopes, 1, 501),
   );
 
-  expect(plan).toContain('COVERING INDEX shortSearchTexts');
+  expect(plan).toContain(`COVERING INDEX ${indexName}`);
 });

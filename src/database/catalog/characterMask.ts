@@ -1,22 +1,23 @@
-// The most that a JavaScript number holds exactly, and a prime.
-const MASK_BIT_COUNT = 53;
-// Bitwise operators work on signed 32-bit integers, so the mask is built in two parts.
-const LOW_BIT_COUNT = 30;
+const FIRST_KANJI_CODE = 0x3400;
+// Both are prime, and their sum is within the 53 bits that a JavaScript number holds exactly.
+const KANJI_BIT_COUNT = 29;
+const OTHER_BIT_COUNT = 23;
 
 /**
  * Returns a one-hash Bloom filter of the UTF-16 code units of `text`. A text can contain a
  * term only if its mask has every bit of the term's mask, which is cheaper to test than `instr`.
+ * Kanji have bits of their own, so that a rare kanji never shares one with a frequent kana.
  */
 export function getCharacterMask(text: string): number {
-  let lowBits = 0;
-  let highBits = 0;
+  let kanjiBits = 0;
+  let otherBits = 0;
   for (let index = 0; index < text.length; index += 1) {
-    const bit = text.charCodeAt(index) % MASK_BIT_COUNT;
-    if (bit < LOW_BIT_COUNT) {
-      lowBits |= 1 << bit;
+    const code = text.charCodeAt(index);
+    if (code >= FIRST_KANJI_CODE) {
+      kanjiBits |= 1 << (code % KANJI_BIT_COUNT);
     } else {
-      highBits |= 1 << (bit - LOW_BIT_COUNT);
+      otherBits |= 1 << (code % OTHER_BIT_COUNT);
     }
   }
-  return highBits * 2 ** LOW_BIT_COUNT + lowBits;
+  return otherBits * 2 ** KANJI_BIT_COUNT + kanjiBits;
 }

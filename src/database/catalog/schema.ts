@@ -58,7 +58,9 @@ export const CATALOG_SCHEMA = [
     publication TEXT NOT NULL,
     supplement TEXT NOT NULL
   )`,
-  // Covers a search without the Supplement scope, which then skips the longest column.
+  // These cover searches of the shorter fields, which then read none of the longer ones.
+  `CREATE INDEX nameSearchTexts ON searchTexts
+    (position, namesMask, day, circleId, name, author)`,
   `CREATE INDEX shortSearchTexts ON searchTexts
     (position, namesMask, publicationMask, day, circleId, name, author, publication)`,
 ];

@@ -28,7 +28,7 @@ export const search: Translation<typeof english> = {
   refineHint: '続きを見るには、検索語を足すか開催日を選んでください。',
   noMatch: '該当するサークルがありません',
   noMatchHint: '表記を確かめるか、短い言葉で試してください。',
-  narrowedHint: '検索していない項目や開催日があります。',
+  narrowedHint: '対象外の項目や開催日があります。',
   noScopeHint: '検索対象を1つ以上選んでください。',
   searchEverything: 'すべてから検索',
 };

@@ -20,7 +20,8 @@ export function ScopeChips() {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { availableScopes, scopes, setScopes } = useSearchScopes();
-  const rows = height < MIN_HEIGHT_FOR_TWO_ROWS ? [SEARCH_SCOPES] : TWO_ROWS;
+  const isCompact = height < MIN_HEIGHT_FOR_TWO_ROWS;
+  const rows = isCompact ? [SEARCH_SCOPES] : TWO_ROWS;
   return (
     <ScrollView
       role="group"
@@ -40,7 +41,10 @@ export function ScopeChips() {
                 key={scope}
                 role="checkbox"
                 label={t(`search.fields.${scope}`)}
-                icon={scopes.includes(scope) ? 'check' : undefined}
+                // Without icons, the fourth chip peeks in and shows that the row scrolls.
+                icon={
+                  !isCompact && scopes.includes(scope) ? 'check' : undefined
+                }
                 isSelected={scopes.includes(scope)}
                 isDisabled={!availableScopes.includes(scope)}
                 onPress={() => setScopes(toggleValue(scopes, scope))}
