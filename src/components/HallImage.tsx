@@ -39,7 +39,7 @@ export const HallImage = memo(function HallImage({ area, tableRows }: Props) {
       <Image
         testID="hall-image"
         source={{ uri: fileSystem.getUri(`${directory}/${area.mapImagePath}`) }}
-        tintColor={isDark ? colors.text : null}
+        tintColor={isDark ? colors.muted : null}
         allowDownscaling={false}
         cachePolicy="memory"
         contentFit="fill"

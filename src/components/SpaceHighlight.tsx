@@ -9,8 +9,8 @@ import { RegionSvg } from '@/ui/RegionSvg';
 export const SPACE_FILL_OPACITY = 0.75;
 
 // In table sizes.
-const RING_RADIUS = 0.8;
-const RING_WIDTH = 0.075;
+const RING_RADIUS = 0.64;
+const RING_WIDTH = 0.065;
 
 interface Props {
   table: TableGeometry;

@@ -5,6 +5,8 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import {
   addCircle,
@@ -16,6 +18,7 @@ import {
   layOutMap,
   runGesture,
   tapMap,
+  waitForFrames,
 } from '@dev/testing/mapSteps';
 import { renderApp } from '@dev/testing/render';
 import { startTestApp } from '@dev/testing/startTestApp';
@@ -72,7 +75,7 @@ describe('opening', () => {
     await openMap();
 
     expect(await findMap('East 7, Day 1')).toBeOnTheScreen();
-    expect(screen.getByText('Nothing checked in this hall')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing checked here')).toBeOnTheScreen();
   });
 
   it('shows the hall of the first unvisited circle', async () => {
@@ -89,7 +92,6 @@ describe('opening', () => {
 
   it('offers Retry when the hall cannot be read', async () => {
     const app = await openMap();
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     const { database } = app.stores.catalog.getState().catalog;
     jest
       .spyOn(database, 'execute')
@@ -199,6 +201,42 @@ it('replaces cuts with color marks when zoomed far out', async () => {
     within(screen.getByTestId('map-mark-3')).getByTestId('visited-mark'),
   ).toBeOnTheScreen();
   expect(screen.queryByTestId('map-cut-1')).toBeNull();
+});
+
+describe('momentum', () => {
+  const getOffsetX = () =>
+    getAnimatedStyle(screen.getByTestId('hall')).transform[0].translateX;
+
+  async function flingMap(velocityX) {
+    const pan = createGestureController('map-pan');
+    await act(() => {
+      pan.begin();
+      pan.activate();
+      pan.end({ velocityX, velocityY: 0 });
+    });
+  }
+
+  it('keeps the map moving after a fling', async () => {
+    await openMap([1]);
+    const startX = getOffsetX();
+
+    await flingMap(-800);
+
+    await waitFor(() => expect(getOffsetX()).toBeLessThan(startX - 10));
+  });
+
+  it('ignores the touch that stops the map', async () => {
+    const app = await openMap([1]);
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await runGesture('map-pan', [{ translationX: 0 }, { translationX: -5 }]);
+
+    await act(() => createGestureController('map-pan').begin());
+    await tapMap(ASTER_CUT);
+    await waitForFrames(3);
+
+    jest.mocked(Date.now).mockRestore();
+    expect(app.adapters.haptics.playedEffects).toEqual([]);
+  });
 });
 
 describe('card', () => {

@@ -6,8 +6,8 @@ import { TABLE_SIZE, WALL_INSET } from '../venue';
 import { loadFont } from './fonts';
 import { encodePng } from './png';
 
-const INK_COLOR = '#4A4A4A';
-const TABLE_LINE_COLOR = '#A0A0A0';
+const INK_COLOR = '#404040';
+const TABLE_LINE_COLOR = '#909090';
 const BLOCK_CODE_COLOR = '#1E7A3C';
 const WALL_THICKNESS = 8;
 const ENTRANCE_WIDTH = 96;

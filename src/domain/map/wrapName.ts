@@ -6,19 +6,20 @@ const HALF_WIDTH_PATTERN = /[ -~\uFF61-\uFF9F]/;
 
 /** Breaks a circle's name into lines that fit its marker, since SVG text does not wrap. */
 export function wrapName(name: string): string[] {
-  const lines: string[] = [];
+  const lines: string[][] = [];
   let lineWidth = Infinity;
   for (const character of name) {
     const width = HALF_WIDTH_PATTERN.test(character) ? 1 : 2;
     if (lineWidth + width > LINE_WIDTH) {
-      lines.push(character);
+      lines.push([character]);
       lineWidth = width;
     } else {
-      lines[lines.length - 1] += character;
+      lines.at(-1)?.push(character);
       lineWidth += width;
     }
   }
-  return lines.length > MAX_LINE_COUNT
-    ? [...lines.slice(0, MAX_LINE_COUNT - 1), '…']
-    : lines;
+  const texts = lines.map(characters => characters.join(''));
+  return texts.length > MAX_LINE_COUNT
+    ? [...texts.slice(0, MAX_LINE_COUNT - 1), '…']
+    : texts;
 }

@@ -9,7 +9,7 @@ export const map = {
   nextCaption: 'Next · {{count, number}} left in this hall',
   selectedCaption: 'Selected · {{count, number}} left here',
   selected: 'Selected',
-  nothingChecked: 'Nothing checked in this hall',
+  nothingChecked: 'Nothing checked here',
   nothingCheckedHint: 'Tap a space to see who is there',
   allVisited: 'All visited in this hall',
   allVisitedHint_one: 'You made it to {{count, number}} circle',

@@ -13,7 +13,9 @@ import { useMarkerState } from './useMarkerState';
 
 const LAYOUT_SIZE = 32;
 const BORDER_WIDTH = 2;
-const MIN_MARK_DP = 9;
+const MIN_MARK_DP = 6;
+/** The dp that a mark grows by for each dp of a table. */
+const MARK_GROWTH = 0.7;
 /** Marks resize in steps of this factor, so that a pinch updates them a few times and not on every frame. */
 const SCALE_STEP = 1.1;
 
@@ -21,7 +23,7 @@ const SCALE_STEP = 1.1;
 export function getMarkScale(scale: number, tableSize: number): number {
   'worklet';
   const tableDp = Math.min(scale * tableSize, CUT_FADE_TABLE_DP.end);
-  const markDp = MIN_MARK_DP + tableDp / 2;
+  const markDp = MIN_MARK_DP + MARK_GROWTH * tableDp;
   const markScale = (markDp * tableSize) / (tableDp * LAYOUT_SIZE);
   return SCALE_STEP ** Math.round(Math.log(markScale) / Math.log(SCALE_STEP));
 }

@@ -16,6 +16,7 @@ const IMAGE = { x: 5, y: 5, width: 90, height: 90 / CUT_ASPECT_RATIO };
 const IMAGE_CENTER_Y = IMAGE.y + IMAGE.height / 2;
 const BAND_CENTER_Y = (IMAGE.y + IMAGE.height + FRAME.height) / 2;
 const CORNER_RADIUS = 10;
+const SHADOW = { ...expandRect(FRAME, 1.5), y: 1.5 };
 const SHADOW_MARGIN = 6;
 const NAME_FONT_SIZE = 20;
 const NAME_LINE_HEIGHT = 26;
@@ -47,12 +48,7 @@ export function CutDrawing({
       resolution={resolution}
       zIndex={1}
     >
-      <Rect
-        {...expandRect(FRAME, 1.5)}
-        y={1.5}
-        rx={CORNER_RADIUS + 2}
-        fill={colors.shadow}
-      />
+      <Rect {...SHADOW} rx={CORNER_RADIUS + 2} fill={colors.shadow} />
       <Rect {...FRAME} rx={CORNER_RADIUS} fill={fill} />
       <Rect {...IMAGE} rx={4} fill={colors.background} />
       {uri === null ? (
@@ -127,8 +123,7 @@ function CenteredText({ x, y, size, fill, children }: CenteredTextProps) {
   const baseline = y + 0.355 * size;
   return (
     <Text
-      x={x}
-      y={baseline}
+      transform={`translate(${x} ${baseline})`}
       fill={fill}
       fontFamily={DISPLAY_FONT}
       fontSize={size}

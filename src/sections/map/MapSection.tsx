@@ -17,10 +17,12 @@ export function MapSection() {
   const loadChecklist = useAppStore('checklist', state => state.loadChecklist);
 
   if (hasChecklistFailed || request.status === 'failed') {
-    const retry = hasChecklistFailed ? loadChecklist : request.retryQuery;
+    const retry = hasChecklistFailed
+      ? () => void loadChecklist()
+      : request.retryQuery;
     return (
       <View style={styles.floor}>
-        <LoadError onRetry={() => void retry()} />
+        <LoadError onRetry={retry} />
         <ToastHost />
       </View>
     );

@@ -79,22 +79,24 @@ export function RouteCard({
         }
         style={styles.main}
       >
-        <CircleCut
-          circle={circle}
-          width={44}
-          isDimmed={isVisited}
-          hasTick={isVisited}
-        />
+        <View>
+          <CircleCut
+            circle={circle}
+            width={44}
+            isDimmed={isVisited}
+            hasTick={isVisited}
+          />
+          {colorIndex && (
+            <View style={styles.badge}>
+              <ColorDot colorIndex={colorIndex} size={20} />
+            </View>
+          )}
+        </View>
         <View style={styles.texts}>
           <Text variant="caption" color="muted" numberOfLines={2}>
             {caption}
           </Text>
-          <View style={styles.codeLine}>
-            <Text variant="figure" numberOfLines={1} style={styles.code}>
-              {formatSpaceCode(t, circle)}
-            </Text>
-            {colorIndex && <ColorDot colorIndex={colorIndex} size={18} />}
-          </View>
+          <Text variant="figure">{formatSpaceCode(t, circle)}</Text>
           <Text variant="label" numberOfLines={1}>
             {circle.name}
           </Text>
@@ -122,6 +124,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
-  codeLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  code: { flexShrink: 1 },
+  badge: { position: 'absolute', right: -6, bottom: -4 },
 });

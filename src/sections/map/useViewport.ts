@@ -15,7 +15,6 @@ import {
 import { durations } from '@/theme/tokens';
 
 const TIMING = { duration: durations.long, easing: Easing.out(Easing.cubic) };
-const DECELERATION = 0.996;
 
 export type AnimatedViewport = ReturnType<typeof useViewport>;
 
@@ -53,13 +52,8 @@ export function useViewport(initialViewport: Viewport) {
       startMomentum: (velocity: Point, bounds: ViewportBounds) => {
         'worklet';
         const limits = getPanLimits(scale.get(), bounds);
-        const deceleration = DECELERATION;
-        x.set(
-          withDecay({ velocity: velocity.x, clamp: limits.x, deceleration }),
-        );
-        y.set(
-          withDecay({ velocity: velocity.y, clamp: limits.y, deceleration }),
-        );
+        x.set(withDecay({ velocity: velocity.x, clamp: limits.x }));
+        y.set(withDecay({ velocity: velocity.y, clamp: limits.y }));
       },
 
       stopAnimations: () => {
