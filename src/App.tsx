@@ -20,6 +20,7 @@ import {
 } from '@/hooks/appContext';
 import { useFlushMemosInBackground } from '@/hooks/useFlushMemosInBackground';
 import { useQuery } from '@/hooks/useQuery';
+import { launchOnce } from '@/launchOnce';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Adapters } from '@/platform/types';
 import { createServices } from '@/services/createServices';
@@ -31,14 +32,23 @@ interface Props {
   adapters: Adapters;
 }
 
+async function launchApp(
+  apiUrl: string,
+  adapters: Adapters,
+): Promise<AppDependencies> {
+  const services = await createServices(apiUrl, adapters);
+  const stores = createStores(services);
+  await stores.startup.getState().startApp();
+  return { services, stores };
+}
+
 export function App({ apiUrl, adapters }: Props) {
-  const launchApp = useCallback(async (): Promise<AppDependencies> => {
-    const services = await createServices(apiUrl, adapters);
-    const stores = createStores(services);
-    await stores.startup.getState().startApp();
-    return { services, stores };
-  }, [apiUrl, adapters]);
-  const launch = useQuery(launchApp);
+  const launch = useQuery(
+    useCallback(
+      () => launchOnce(adapters, () => launchApp(apiUrl, adapters)),
+      [apiUrl, adapters],
+    ),
+  );
 
   useEffect(() => {
     if (launch.status !== 'loading') {
