@@ -33,7 +33,10 @@ export class SyncDriver {
 
   async startSync(direction: SyncDirection): Promise<void> {
     await this.app.openTab('Settings');
-    await this.getButton(direction).tap();
+    await Promise.all([
+      this.page.waitForRequest(CHECKLIST_URL),
+      this.getButton(direction).tap(),
+    ]);
   }
 
   getButton(direction: SyncDirection): Locator {

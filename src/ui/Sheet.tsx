@@ -35,7 +35,7 @@ interface Props {
   isTitleHidden?: boolean;
   /** For a long list: `children` is one of bottom-sheet's scrollables, and shows its own heading. */
   hasScrollableChild?: boolean;
-  /** Stays at the bottom, over a scrollable child that sets `enableFooterMarginAdjustment`. */
+  /** Stays at the bottom of the sheet, and covers the end of `children`. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -162,17 +162,8 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 function Footer(props: BottomSheetFooterProps) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return (
-    <BottomSheetFooter {...props}>
-      <View
-        style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
-      >
-        {useContext(FooterContext)}
-      </View>
-    </BottomSheetFooter>
-  );
+  const footer = useContext(FooterContext);
+  return <BottomSheetFooter {...props}>{footer}</BottomSheetFooter>;
 }
 
 function Background() {
@@ -199,14 +190,6 @@ const useStyles = createThemedStyles(colors => ({
     marginBottom: spacing.md,
     borderRadius: radius.round,
     backgroundColor: colors.outline,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.sheet,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

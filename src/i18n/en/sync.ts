@@ -12,7 +12,7 @@ export const sync = {
   nothingUnexported: 'No changes to export',
   importHint: 'The web catalog has changes. Import to get them.',
   changes:
-    '{{addedCount, number}} added, {{changedCount, number}} changed, {{removedCount, number}} removed',
+    '{{addedCount, number}}\u00A0added, {{changedCount, number}}\u00A0changed, {{removedCount, number}}\u00A0removed',
   imported: 'Imported: {{changes}}',
   exported: 'Exported: {{changes}}',
   importedNothing: 'Imported. Nothing changed on this phone.',
@@ -31,9 +31,9 @@ export const sync = {
     title_other: '{{count, number}} circles differ',
     messages: {
       import:
-        'You changed these on this phone since the last sync. Your choice applies to all of them.',
+        'Changed on this phone since the last sync. One choice applies to all.',
       export:
-        'These changed on both sides since the last sync. Your choice applies to all of them, and only where the changes clash.',
+        'Changed on both sides since the last sync. One choice settles every clash. Other edits are kept.',
     },
     sides: { local: 'Mine', remote: "Catalog's" },
     changes: {

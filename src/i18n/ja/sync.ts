@@ -14,9 +14,9 @@ export const sync: Translation<typeof english.sync> = {
   nothingUnexported: '未エクスポートの変更はありません',
   importHint: 'Webカタログに変更があります。インポートすると反映されます。',
   changes:
-    '追加{{addedCount, number}}件・変更{{changedCount, number}}件・削除{{removedCount, number}}件',
-  imported: 'インポート完了：{{changes}}',
-  exported: 'エクスポート完了：{{changes}}',
+    '追加{{addedCount, number}}・変更{{changedCount, number}}・削除{{removedCount, number}}',
+  imported: 'インポート：{{changes}}',
+  exported: 'エクスポート：{{changes}}',
   importedNothing: 'インポート完了：この端末に変更はありません',
   exportedNothing: 'エクスポート完了：Webカタログは最新の状態でした',
   rolledBack:

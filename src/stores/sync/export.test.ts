@@ -47,11 +47,9 @@ it('sends every listed entry, whatever the filter', async () => {
   await addCircle(app, 1, 1);
   await addCircle(app, 2, 2);
   await saveMemo(app, 3, 'not listed');
-  await app.stores.preferences
-    .getState()
-    .updateEditionPreferences('E101', {
-      filter: { ...DEFAULT_FILTER, colorIndexes: [2] },
-    });
+  await app.stores.preferences.getState().updateEditionPreferences('E101', {
+    filter: { ...DEFAULT_FILTER, colorIndexes: [2] },
+  });
 
   await runSync(app, 'export');
 

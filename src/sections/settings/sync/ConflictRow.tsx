@@ -108,15 +108,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     borderRadius: radius.button,
   },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.xs,
-    paddingHorizontal: 6,
-    paddingTop: spacing.xs,
-  },
+  caption: { paddingHorizontal: 6, paddingTop: spacing.xs },
   field: {
     flexDirection: 'row',
     alignItems: 'center',
