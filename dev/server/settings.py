@@ -3,13 +3,15 @@
 from ipaddress import ip_address
 
 import ifaddr
-from pydantic import SecretStr
+from pydantic import EmailStr, SecretStr
 
-from meguri.config import LogLevel, Settings
+from meguri.config import LogLevel, PublicUrl, Settings
 
 
 class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
+    public_url: PublicUrl = "http://localhost:8000"
+    mail_from: EmailStr = "no-reply@example.com"
     log_level: LogLevel = "WARNING"
 
 

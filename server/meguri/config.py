@@ -9,6 +9,7 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 MIN_SECRET_KEY_LENGTH = 32
 
 LogLevel = Literal["INFO", "WARNING", "ERROR"]
+PublicUrl = Annotated[str, Field(pattern=r"^https?://[^/?#\s]+/?$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -22,7 +23,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
     archive_directory: Path = Path("/var/lib/meguri/archives")
     redis_url: str = Field(default="redis://127.0.0.1:6379/0", pattern=r"^rediss?://", repr=False)
-    public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://[^/?#\s]+/?$")
+    public_url: PublicUrl
     allowed_redirect_uris: Annotated[list[str], NoDecode] = ["meguri://auth/callback"]
     log_level: LogLevel = "INFO"
 
@@ -31,7 +32,7 @@ class Settings(DatabaseSettings):
     mail_security: Literal["starttls", "tls", "none"] = "starttls"
     mail_username: str = ""
     mail_password: SecretStr = SecretStr("")
-    mail_from: EmailStr = "no-reply@example.com"
+    mail_from: EmailStr
 
     @field_validator("allowed_redirect_uris", mode="before")
     @classmethod

@@ -31,6 +31,7 @@ def settings(database_url, tmp_path):
         secret_key=SECRET_KEY,
         archive_directory=tmp_path / "archives",
         public_url="http://testserver",
+        mail_from="no-reply@example.com",
         allowed_redirect_uris=["meguri://auth/callback"],
     )
 

@@ -7,9 +7,11 @@ from meguri.config import Settings, load_settings
 def set_required_variables(monkeypatch):
     monkeypatch.setenv("DATABASE_URL", "mysql+pymysql://meguri@localhost/meguri")
     monkeypatch.setenv("SECRET_KEY", "k" * 32)
+    monkeypatch.setenv("PUBLIC_URL", "https://meguri.example.com")
+    monkeypatch.setenv("MAIL_FROM", "no-reply@example.com")
 
 
-@pytest.mark.parametrize("name", ["DATABASE_URL", "SECRET_KEY"])
+@pytest.mark.parametrize("name", ["DATABASE_URL", "SECRET_KEY", "PUBLIC_URL", "MAIL_FROM"])
 def test_missing_variable_is_named(monkeypatch, name):
     monkeypatch.delenv(name)
 
