@@ -1,3 +1,4 @@
+import { serveDataWithoutCircle } from '../support/downloads';
 import { expect, test } from '../support/screenshots';
 
 const MEMO = 'Two copies, one for my sister.\nSells out early 🔥';
@@ -85,4 +86,37 @@ test('color labels', async ({ app, capture, page, t }) => {
   await getField(2).fill('おつかい');
   await getField(3).fill('A label that is far too long');
   await capture('color-labels');
+});
+
+test('entries that the catalog lacks', async ({
+  api,
+  app,
+  capture,
+  checklist,
+  edition,
+  page,
+  sync,
+  t,
+}) => {
+  const circle = edition.findCircle();
+  await app.startWithArchives();
+  await sync.importEntries([
+    { circleId: circle.id, colorIndex: 4, memo: 'Ask about the reprint' },
+    {
+      circleId: edition.findCircle(({ spaceNo }) => spaceNo === 3).id,
+      colorIndex: 1,
+      memo: '',
+    },
+    { circleId: 987654, colorIndex: 6, memo: 'From last year' },
+  ]);
+  await serveDataWithoutCircle(page, await api.getArchive('data'), circle.id);
+  await app.start();
+  await app.openTab('Settings');
+  await app.getButton(t('downloads.update')).tap();
+  await expect(app.getDownloadRow('data')).toContainText(t('downloads.ready'));
+  await app.openTab('Checklist');
+  await capture('delisted-and-unknown');
+
+  await checklist.getCircleButton(circle).tap();
+  await capture('delisted-detail');
 });

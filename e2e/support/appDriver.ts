@@ -17,7 +17,7 @@ export class AppDriver {
   constructor(
     private readonly page: Page,
     private readonly t: TFunction,
-    private readonly account: TestAccount,
+    private readonly account: Login,
   ) {}
 
   /** Starts the app on what is stored. A second call kills and restarts it. */

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 
 import type { ArchiveInfo, ArchiveKind, Edition } from '@/domain/editions';
 
@@ -77,9 +77,27 @@ export async function serveDataFormat(
   files['manifest.json'] = strToU8(
     JSON.stringify({ ...manifest, formatVersion }),
   );
+  await serveDataFiles(page, files);
+}
+
+/** Lists and serves the data `archive` with another circle in place of one on its first page. */
+export async function serveDataWithoutCircle(
+  page: Page,
+  archive: Uint8Array,
+  circleId: number,
+): Promise<void> {
+  const files = unzipSync(archive);
+  const firstPage = strFromU8(files['circles/0.json'] ?? new Uint8Array());
+  files['circles/0.json'] = strToU8(
+    firstPage.replace(`"id":${circleId},`, '"id":0,'),
+  );
+  await serveDataFiles(page, files);
+}
+
+async function serveDataFiles(page: Page, files: Unzipped): Promise<void> {
   const body = Buffer.from(zipSync(files));
   const sha256 = createHash('sha256').update(body).digest('hex');
-  await editDataArchives(page, { size: body.length, sha256 });
+  await editDataArchives(page, { size: body.length, sha256, version: sha256 });
   await page.route(getArchiveUrl('data'), route =>
     route.fulfill({ headers: CORS_HEADERS, body }),
   );

@@ -7,7 +7,7 @@ type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
 /** The app's navigation targets, from any screen. */
 export function useAppNavigation() {
-  const navigation = useNavigation() as unknown as RootNavigation;
+  const navigation = useNavigation<RootNavigation>();
   return useMemo(
     () => ({
       goBack: () => navigation.goBack(),

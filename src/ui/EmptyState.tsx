@@ -1,13 +1,12 @@
-import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-// In less height, the icon would push the action out of view.
-const MIN_HEIGHT_FOR_ICON = 260;
+// On a shorter window, the ring around the icon would push the action out of view.
+const MIN_HEIGHT_FOR_RING = 600;
 
 interface Props {
   icon: IconName;
@@ -19,20 +18,18 @@ interface Props {
 /** Fills its parent with an empty, error or offline state and the action that resolves it. */
 export function EmptyState({ icon, title, message, action }: Props) {
   const styles = useStyles();
-  const [height, setHeight] = useState(Infinity);
+  const { height, fontScale } = useWindowDimensions();
+  const hasRing = height >= MIN_HEIGHT_FOR_RING * fontScale;
   return (
     <ScrollView
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
     >
-      {height >= MIN_HEIGHT_FOR_ICON && (
-        <View style={styles.ring}>
-          <View style={styles.disc}>
-            <Icon name={icon} size={36} color="accent" />
-          </View>
+      <View style={hasRing && styles.ring}>
+        <View style={hasRing && styles.disc}>
+          <Icon name={icon} size={36} color="accent" />
         </View>
-      )}
+      </View>
       <Text variant="section" style={styles.text}>
         {title}
       </Text>
