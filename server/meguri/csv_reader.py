@@ -2,16 +2,18 @@
 
 import csv
 import io
-import math
 import re
 import unicodedata
 from collections.abc import Callable, Iterator
 from typing import Literal, NamedTuple
 
-from charset_normalizer import from_bytes
+from bs4 import UnicodeDammit
 
-# Excel's "Unicode Text" and the checklist format's four encodings, strictest first.
-ENCODINGS = ["utf_16", "iso2022_jp", "utf_8", "euc_jp", "cp932"]
+# The checklist format's four encodings, strictest first: a short memo is too little text for
+# statistical detection. The Japanese codecs are supersets that add characters such as ｱ and ①.
+ENCODINGS = ["iso2022_jp_ext", "utf-8", "euc_jis_2004", "cp932"]
+# Excel's "Unicode Text", which starts with a byte-order mark.
+UTF_16_ENCODINGS = ["utf-16le", "utf-16be"]
 DELIMITERS = ",;\t"
 HEADER_SEARCH_LENGTH = 16_384
 
@@ -65,14 +67,13 @@ def parse_integer(value: str) -> int | None:
 
 
 def _decode_text(content: bytes) -> str:
-    # The library's ranking by how natural the text looks misreads a short memo of symbols, so
-    # every encoding that decodes the whole file is kept and the strictest one wins.
-    matches = from_bytes(
-        content, steps=1, chunk_size=len(content), threshold=math.inf, cp_isolation=ENCODINGS
-    )
-    if not matches:
+    decoded = UnicodeDammit(content, user_encodings=ENCODINGS)
+    if not decoded.unicode_markup:
+        raise CsvError("header")
+    is_supported = decoded.original_encoding in ENCODINGS + UTF_16_ENCODINGS
+    if not is_supported or decoded.contains_replacement_characters:
         raise CsvError("encoding")
-    return str(min(matches, key=lambda match: ENCODINGS.index(match.encoding)))
+    return decoded.unicode_markup
 
 
 def _split_rows(text: str, delimiter: str, *, strict: bool) -> Iterator[CsvRow]:

@@ -40,10 +40,14 @@ def test_utf_8_memo_that_is_also_valid_in_another_encoding(memo):
     assert parse_entries(format_csv(format_circle(501, 1, memo))) == [(501, 1, memo)]
 
 
-def test_windows_only_characters():
-    content = format_csv(format_circle(501, 1, "①髙橋さんの分"), encoding="cp932")
+@pytest.mark.parametrize(
+    ("encoding", "memo"),
+    [("cp932", "①髙橋さんの分"), ("euc_jis_2004", "①新刊"), ("iso2022_jp_ext", "新刊ｾｯﾄ")],
+)
+def test_characters_outside_the_standard_character_set(encoding, memo):
+    content = format_csv(format_circle(501, 1, memo), encoding=encoding)
 
-    assert parse_entries(content) == [(501, 1, "①髙橋さんの分")]
+    assert parse_entries(content) == [(501, 1, memo)]
 
 
 @pytest.mark.parametrize("delimiter", [",", ";", "\t"])
@@ -108,6 +112,7 @@ def test_apostrophe_in_another_programs_file_is_kept():
     [
         (b"", ("header", None)),
         (b"Circle,501,1", ("header", None)),
+        (format_csv(format_circle(501, 1, "café"), encoding="cp1252"), ("encoding", None)),
         (b"PK\x03\x04\x81\x00\xff\x81", ("encoding", None)),
         (format_csv(header="Header,ComicMarketCD-ROMCatalog,Other"), ("edition", 1)),
         (format_csv(HEADER.replace("101", "100")), ("edition", 2)),
