@@ -5,6 +5,7 @@ import io
 import re
 import unicodedata
 from collections.abc import Callable, Iterator
+from itertools import islice
 from typing import Literal, NamedTuple
 
 from bs4 import UnicodeDammit
@@ -15,10 +16,13 @@ ENCODINGS = ["iso2022_jp_ext", "utf-8", "euc_jis_2004", "cp932"]
 # Excel's "Unicode Text", which starts with a byte-order mark.
 UTF_16_ENCODINGS = ["utf-16le", "utf-16be"]
 DELIMITERS = ",;\t"
-HEADER_SEARCH_LENGTH = 16_384
+HEADER_SEARCH_ROW_COUNT = 50_000
 
 # A spreadsheet may add thousands separators and zero decimals: 1000, 1,000, 1 000, 1000.00.
 INTEGER_PATTERN = re.compile(r"([0-9]{1,12}|[1-9][0-9]{0,2}(?:[, ][0-9]{3}){1,3})(?:[.,]0{1,2})?")
+
+# The default of 131,072 characters would report a long field as a quoting error.
+csv.field_size_limit(2**31 - 1)
 
 CsvErrorReason = Literal["encoding", "header", "quoting"]
 
@@ -39,19 +43,21 @@ class CsvRow(NamedTuple):
         return self.fields[index] if index < len(self.fields) else ""
 
 
-def read_csv_rows(content: bytes, is_header: Callable[[CsvRow], bool]) -> Iterator[CsvRow]:
-    """Yield the header row and then every non-blank row below it.
+def read_csv(
+    content: bytes, is_header: Callable[[CsvRow], bool]
+) -> tuple[CsvRow, Iterator[CsvRow]]:
+    """Return the header row, and every other non-blank row.
 
+    Rows above the header are included: they may be titles, or records of a sorted spreadsheet.
     The delimiter is the one that splits a row into fields that `is_header` accepts.
     """
     text = _decode_text(content)
     for delimiter in DELIMITERS:
-        leading_rows = _split_rows(text[:HEADER_SEARCH_LENGTH], delimiter, strict=False)
+        leading_rows = islice(_split_rows(text, delimiter, strict=False), HEADER_SEARCH_ROW_COUNT)
         header = next(filter(is_header, leading_rows), None)
         if header is not None:
             rows = _split_rows(text, delimiter, strict=True)
-            yield from (row for row in rows if row.line_number >= header.line_number)
-            return
+            return header, (row for row in rows if row.line_number != header.line_number)
     raise CsvError("header")
 
 

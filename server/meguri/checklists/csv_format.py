@@ -20,7 +20,7 @@ from meguri.csv_reader import (
     CsvRow,
     normalize_keyword,
     parse_integer,
-    read_csv_rows,
+    read_csv,
 )
 from meguri.editions.circle_lookup import LocatedCircle
 from meguri.editions.schemas import MAX_CIRCLE_ID
@@ -87,8 +87,7 @@ def parse_checklist_csv(content: bytes) -> ChecklistCsv:
     entries: dict[int, CsvEntry] = {}
     notices: list[CsvNotice] = []
     try:
-        rows = read_csv_rows(content, _is_header)
-        header = next(rows)
+        header, rows = read_csv(content, _is_header)
         edition_number = _parse_edition_number(header)
         is_escaped = header.get_field(HEADER_PROGRAM).strip() == PROGRAM_NAME
         record_count = 0
@@ -105,7 +104,7 @@ def parse_checklist_csv(content: bytes) -> ChecklistCsv:
                 _add_circle(_unescape_row(row) if is_escaped else row, entries, notices)
             elif record_type == "unknown":
                 notices.append(_create_unknown_notice(row))
-            else:
+            elif row.line_number > header.line_number:  # Other rows above it are titles.
                 notices.append(_create_other_record_notice(row))
     except CsvError as error:
         raise ChecklistCsvError(error.reason, error.line_number) from error

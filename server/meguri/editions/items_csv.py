@@ -12,7 +12,7 @@ from meguri.csv_reader import (
     CsvRow,
     normalize_keyword,
     parse_integer,
-    read_csv_rows,
+    read_csv,
 )
 from meguri.editions.errors import SourceError
 from meguri.editions.schemas import ItemRow
@@ -38,17 +38,18 @@ def parse_items_csv(content: bytes, circle_ids: Container[int]) -> list[ItemRow]
     items = []
     line_numbers: dict[str, int] = {}
     try:
-        rows = read_csv_rows(content, _is_header)
-        header = next(rows)
+        header, rows = read_csv(content, _is_header)
         column_indexes = _find_column_indexes(header)
         for row in rows:
+            values = {name: row.get_field(index).strip() for name, index in column_indexes.items()}
+            if row.line_number < header.line_number and parse_integer(values["circle_id"]) is None:
+                continue  # A title row.
             # Even a blank extra field counts: an unquoted ¥1,000 would otherwise read as ¥1.
             if len(row.fields) > len(header.fields):
                 raise _create_error(
                     row.line_number,
                     "the row has more fields than the header. Quote values that contain a comma",
                 )
-            values = {name: row.get_field(index).strip() for name, index in column_indexes.items()}
             item = _parse_item(values, row.line_number, circle_ids)
             first_line_number = line_numbers.setdefault(item.id, row.line_number)
             if first_line_number != row.line_number:

@@ -57,6 +57,16 @@ def test_file_saved_by_a_spreadsheet(delimiter):
     assert parse_entries(text.replace(",", delimiter).encode()) == [(501, 2, "memo")]
 
 
+def test_title_row_gives_no_notice():
+    assert parse_notices(format_csv(HEADER, header="My list")) == []
+
+
+def test_circles_that_a_sort_moved_above_the_header_are_read():
+    rows = [format_circle(circle_id) for circle_id in range(1, 2001)]
+
+    assert len(parse_entries("\r\n".join([*rows, HEADER]).encode())) == 2000
+
+
 def test_other_record_types_are_ignored():
     content = format_csv("Color,1,4a94ff,4a94ff,必須", "LastSelect,1,501", "MacPrintInfo,x")
 
@@ -87,6 +97,10 @@ def test_long_memo_is_truncated_to_500_code_points_with_a_notice():
 
     assert parse_entries(content) == [(501, 1, "🔥" * 500)]
     assert parse_notices(content) == [("long_memo", 2, "rest")]
+
+
+def test_memo_past_the_csv_modules_field_limit_is_truncated():
+    assert parse_entries(format_csv(format_circle(501, 1, "a" * 200_000))) == [(501, 1, "a" * 500)]
 
 
 def test_unknown_row_gives_only_a_notice():

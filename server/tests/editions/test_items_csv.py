@@ -48,6 +48,7 @@ def test_items_are_grouped_by_circle_with_new_ones_first():
     [
         "Price,FORMAT,Title,Is New, circleId ,notes\n500,B5,新刊セット,1,501,ignored\n",
         "頒布物一覧,,,,\n,,,,\n" + HEADER + "\n501, 新刊セット ,1,500,B5\n,,,,\n",
+        "501,新刊セット,1,500,B5\r" + HEADER,
         "circle_id;title;is_new;price;format\r\n501;新刊セット;1;500;B5\r\n",
     ],
 )
