@@ -44,11 +44,9 @@ def parse_items_csv(content: bytes, circle_ids: Container[int]) -> list[ItemRow]
             values = {name: row.get_field(index).strip() for name, index in column_indexes.items()}
             if row.line_number < header.line_number and parse_integer(values["circle_id"]) is None:
                 continue  # A title row.
-            # Even a blank extra field counts: an unquoted ¥1,000 would otherwise read as ¥1.
-            if len(row.fields) > len(header.fields):
+            if _has_unquoted_comma(row, header, column_indexes):
                 raise _create_error(
-                    row.line_number,
-                    "the row has more fields than the header. Quote values that contain a comma",
+                    row.line_number, "a value is split in two. Quote values that contain a comma"
                 )
             item = _parse_item(values, row.line_number, circle_ids)
             first_line_number = line_numbers.setdefault(item.id, row.line_number)
@@ -79,6 +77,19 @@ def _find_column_indexes(header: CsvRow) -> dict[str, int]:
         if count != 1:
             raise _create_error(header.line_number, f"expected 1 {column} column, found {count}")
     return {column: names.index(_normalize_column_name(column)) for column in COLUMNS}
+
+
+def _has_unquoted_comma(row: CsvRow, header: CsvRow, column_indexes: dict[str, int]) -> bool:
+    extra_fields = row.fields[len(header.fields) :]
+    if "".join(extra_fields).strip():
+        return True
+    # An unquoted ¥1,000 would read as ¥1. Digits after a price are plausible only in a column
+    # other than format, in a row that is no longer than the header.
+    price_index = column_indexes["price"]
+    if not extra_fields and column_indexes["format"] != price_index + 1:
+        return False
+    joined_price = f"{row.get_field(price_index)},{row.get_field(price_index + 1)}"
+    return _parse_price(joined_price) is not None
 
 
 def _parse_item(values: dict[str, str], line_number: int, circle_ids: Container[int]) -> ItemRow:

@@ -49,6 +49,7 @@ def test_items_are_grouped_by_circle_with_new_ones_first():
         "Price,FORMAT,Title,Is New, circleId ,notes\n500,B5,新刊セット,1,501,ignored\n",
         "頒布物一覧,,,,\n,,,,\n" + HEADER + "\n501, 新刊セット ,1,500,B5\n,,,,\n",
         "501,新刊セット,1,500,B5\r" + HEADER,
+        HEADER + "501,新刊セット,1,500,B5,,\n",
         "circle_id;title;is_new;price;format\r\n501;新刊セット;1;500;B5\r\n",
     ],
 )
@@ -88,8 +89,7 @@ def test_is_new_spellings(value, expected):
         ("501,A,1,,", "line 2: price is ''"),
         ("501,A,1,-500,", "line 2: price is '-500'"),
         ("501,A,1,1.000,", r"line 2: price is '1\.000'"),
-        ("501,A,1,¥1,000,B5", "line 2: the row has more fields than the header"),
-        ("501,A,1,¥1,000,", "line 2: the row has more fields than the header"),
+        ("501,A,1,500,B5,32p", "line 2: a value is split in two"),
         ("501,A,1,500,\n501,A,1,600,", "line 3: line 2 has the same circle_id, title and format"),
         ('501,"A,1,500,\n502,B,1,500,', "line 2: a quoted field is not closed"),
     ],
@@ -97,6 +97,26 @@ def test_is_new_spellings(value, expected):
 def test_invalid_row_is_named(rows, expected_message):
     with pytest.raises(SourceError, match=expected_message):
         parse_items(HEADER + rows)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        HEADER + "501,A,1,¥1,000",
+        HEADER + "501,A,1,¥1,000,",
+        "circle_id,title,is_new,price,format,,\n501,A,1,1,500円,B5",
+        "circle_id,title,is_new,format,price,notes\n501,A,1,B5,¥1,000,",
+    ],
+)
+def test_unquoted_price_with_a_thousands_separator_is_refused(text):
+    with pytest.raises(SourceError, match="line 2: a value is split in two"):
+        parse_items(text)
+
+
+def test_number_in_the_column_after_the_price_is_not_part_of_it():
+    [item] = parse_items("title,is_new,format,price,circle_id\nA,1,B5,500,501")
+
+    assert item.price == 500
 
 
 def test_missing_column_is_named():
