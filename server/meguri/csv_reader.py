@@ -63,7 +63,8 @@ def read_csv(
 
 def normalize_keyword(value: str) -> str:
     """Fold the width, case and surrounding spaces of a column name or enumerated value."""
-    return unicodedata.normalize("NFKC", value).strip().casefold()
+    # Concatenating files leaves a byte-order mark before each later header.
+    return unicodedata.normalize("NFKC", value).removeprefix("\ufeff").strip().casefold()
 
 
 def parse_integer(value: str) -> int | None:

@@ -130,6 +130,7 @@ def test_apostrophe_in_another_programs_file_is_kept():
         (b"PK\x03\x04\x81\x00\xff\x81", ("encoding", None)),
         (format_csv(header="Header,ComicMarketCD-ROMCatalog,Other"), ("edition", 1)),
         (format_csv(HEADER.replace("101", "100")), ("edition", 2)),
+        (format_csv("\ufeff" + HEADER.replace("101", "100")), ("edition", 2)),
         (format_csv("Circle,abc,1"), ("circle_id", 2)),
         (format_csv("Circle,9999999999,1"), ("circle_id", 2)),
         (format_csv("Circle,501"), ("color", 2)),
