@@ -216,6 +216,7 @@ test('centers an unchecked circle of another day from its mini-map, twice in a r
   expectNear(await map.getSpacePoint(circle), FRAME_CENTER);
 
   await touch.drag(FRAME_CENTER, { x: -120 });
+  await map.getSettledBox();
   await checklist.getCircleButton(circle).tap();
   await miniMap.tap();
 

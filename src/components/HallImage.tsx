@@ -1,12 +1,18 @@
 import { Image } from 'expo-image';
 import { memo } from 'react';
 import { View } from 'react-native';
+import tinycolor from 'tinycolor2';
 import type { Area } from '@/domain/catalog';
 import type { Rect } from '@/domain/map/geometry';
 import { useServices } from '@/hooks/appContext';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useTheme } from '@/theme/theme';
+import { darkColors } from '@/theme/tokens';
 import { createRectStyle } from '@/ui/rectStyle';
+
+const DARK_LINE_COLOR = tinycolor
+  .mix(darkColors.text, darkColors.muted)
+  .toHexString();
 
 interface Props {
   area: Area;
@@ -39,7 +45,7 @@ export const HallImage = memo(function HallImage({ area, tableRows }: Props) {
       <Image
         testID="hall-image"
         source={{ uri: fileSystem.getUri(`${directory}/${area.mapImagePath}`) }}
-        tintColor={isDark ? colors.muted : null}
+        tintColor={isDark ? DARK_LINE_COLOR : null}
         allowDownscaling={false}
         cachePolicy="memory"
         contentFit="fill"
