@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { expect, test } from '../support/screenshots';
 import { CHECKLIST_URL } from '../support/sync';
 
@@ -15,6 +17,7 @@ test('section', async ({
     circleId: id,
     colorIndex: 1,
   }));
+  assert(first && second && third);
   const captureSection = (name: string) =>
     capture(name, {
       prepare: () =>
@@ -23,7 +26,7 @@ test('section', async ({
           .evaluate(button => button.scrollIntoView({ block: 'center' })),
     });
   await app.startWithArchives(['data']);
-  await api.replaceChecklist([first!, second!]);
+  await api.replaceChecklist([first, second]);
   await expect(page.getByText(t('sync.importHint'))).toBeVisible();
   await captureSection('import-hint');
 
@@ -37,7 +40,7 @@ test('section', async ({
   await captureSection('offline');
 
   await page.unroute(CHECKLIST_URL);
-  await api.replaceChecklist([first!, third!]);
+  await api.replaceChecklist([first, third]);
   await sync.runSync('export');
   await captureSection('summary');
 
@@ -69,31 +72,32 @@ test('conflicts', async ({
   t,
 }) => {
   const [first, second, third] = edition.circles;
+  assert(first && second && third);
   await app.startWithArchives(['data']);
   await sync.importEntries([
-    { circleId: first!.id, colorIndex: 1, memo: '新刊を2冊' },
-    { circleId: second!.id, colorIndex: 2 },
+    { circleId: first.id, colorIndex: 1, memo: '新刊を2冊' },
+    { circleId: second.id, colorIndex: 2 },
   ]);
-  await checklist.addCircle(first!, 5);
+  await checklist.addCircle(first, 5);
   await api.replaceChecklist([
     {
-      circleId: first!.id,
+      circleId: first.id,
       colorIndex: 4,
       memo: '新刊を2冊。Sells out early, go first 🔥',
     },
-    { circleId: second!.id, colorIndex: 2 },
+    { circleId: second.id, colorIndex: 2 },
   ]);
   await sync.startSync('export');
   await expect(sync.getSheet()).toBeVisible();
   await capture('one-conflict');
   await app.getButton(t('common.cancel')).tap();
 
-  await checklist.addCircle(second!, 9);
-  await checklist.addCircle(third!, 3);
+  await checklist.addCircle(second, 9);
+  await checklist.addCircle(third, 3);
   await api.replaceChecklist([
-    { circleId: first!.id, colorIndex: 1, memo: '新刊を2冊' },
+    { circleId: first.id, colorIndex: 1, memo: '新刊を2冊' },
     {
-      circleId: third!.id,
+      circleId: third.id,
       colorIndex: 6,
       memo: '既刊の在庫を聞く。'.repeat(8),
     },

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { saveEntries } from '@/database/user/entries';
 import { findPendingExports } from '@/database/user/snapshots';
 import { createEmptyEntry, DEFAULT_FILTER } from '@/domain/checklist';
@@ -39,7 +40,9 @@ async function typeMemo(app: TestApp, circleId: number, text: string) {
 async function failExport(app: TestApp, type: 'lostRequest' | 'lostReply') {
   app.server.injectFault({ type }, PUT_CHECKLIST);
   expect((await runSync(app, 'export')).failure).toBe('offline');
-  return getExportRequests(app).at(-1)!;
+  const request = getExportRequests(app).at(-1);
+  assert(request, 'The export sent no PUT');
+  return request;
 }
 
 it('sends every listed entry, whatever the filter', async () => {

@@ -138,7 +138,9 @@ class Simulation {
 
   private async exportWithFault(phone: TestApp) {
     const { server } = phone;
-    const otherPhone = this.phones.find(other => other !== phone)!;
+    const otherPhone = this.random.pickValue(
+      this.phones.filter(other => other !== phone),
+    );
     const requestCount = getExportRequests(phone).length;
     const runDuringPut = (run: () => unknown) =>
       server.injectFault({ type: 'callback', run }, PUT_CHECKLIST);
