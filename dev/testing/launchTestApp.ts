@@ -130,6 +130,11 @@ export class TestApp {
   /** Kills the app, stops the server that it started, and removes its directory. */
   async stop(): Promise<void> {
     await this.kill();
+    await this.removeResources();
+  }
+
+  /** Works after a failed `start` too. */
+  async removeResources(): Promise<void> {
     if (!this.options.server) {
       await this.server.stop();
     }
@@ -166,7 +171,7 @@ export async function launchTestApp(
       }
     }
   } catch (error) {
-    await app.stop();
+    await app.removeResources();
     throw error;
   }
   return app;

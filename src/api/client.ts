@@ -12,9 +12,13 @@ const errorResponseSchema = z.object({
   message: z.string(),
 }) satisfies z.ZodType<Schemas['ErrorResponse']>;
 
+export type RequestConfig = Omit<AxiosRequestConfig, 'headers'> & {
+  headers?: Record<string, string | undefined>;
+};
+
 export interface ApiClient {
   /** Resolves for a 2xx status, and rejects with an ApiError otherwise. */
-  sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>>;
+  sendRequest(config: RequestConfig): Promise<AxiosResponse<unknown>>;
 }
 
 export function createApiClient(apiUrl: string): ApiClient {

@@ -2,6 +2,7 @@ import {
   getInstalledArchive,
   type ArchiveInfo,
   type ArchiveKind,
+  type Edition,
   type Installation,
 } from './editions';
 
@@ -75,13 +76,21 @@ export function getArchiveStatus(facts: ArchiveFacts): ArchiveStatus {
   return { state: isCurrent || facts.isBlocked ? 'ready' : 'outdated' };
 }
 
+const FILE_BLOCK_BYTES = 4096;
+/** A database, with its search texts and indexes, relative to the JSON pages that it is built from. */
+const DATABASE_SIZE_RATIO = 2;
+
 /** Returns the free space that the rest of a download and its install need at their peak. */
 export function getRequiredBytes(
+  edition: Edition,
   kind: ArchiveKind,
-  { size, unpackedSize }: ArchiveInfo,
   bytesDone: number,
 ): number {
-  // JSON pages are removed only after the database built from them is complete.
-  const databaseSize = kind === 'cuts' ? 0 : unpackedSize;
-  return Math.max(size - bytesDone, 0) + unpackedSize + databaseSize;
+  const { size, unpackedSize } = edition.archives[kind];
+  // Each cut is a file that fills whole blocks. Pages are removed only after their database is complete.
+  const overheadBytes =
+    kind === 'cuts'
+      ? edition.circleCount * FILE_BLOCK_BYTES
+      : unpackedSize * DATABASE_SIZE_RATIO;
+  return Math.max(size - bytesDone, 0) + unpackedSize + overheadBytes;
 }

@@ -113,8 +113,7 @@ function Table({ x, y, spaceNo }: { x: number; y: number; spaceNo: number }) {
   return (
     <G>
       <Rect
-        x={x}
-        y={y}
+        transform={`translate(${x} ${y})`}
         width={TABLE_SIZE}
         height={TABLE_SIZE}
         fill={colors.background}
@@ -163,8 +162,7 @@ interface LabelProps {
 function Label({ x, y, size, fill, text }: LabelProps) {
   return (
     <Text
-      x={x}
-      y={y + size * 0.35}
+      transform={`translate(${x} ${y + size * 0.35})`}
       fill={fill}
       fontFamily={DISPLAY_FONT}
       fontSize={size}

@@ -56,11 +56,7 @@ export function createDownloadService(
 
   async function assertFreeSpace(edition: Edition, kind: ArchiveKind) {
     const bytesDone = await getPartialBytes(edition, kind);
-    const requiredBytes = getRequiredBytes(
-      kind,
-      edition.archives[kind],
-      bytesDone,
-    );
+    const requiredBytes = getRequiredBytes(edition, kind, bytesDone);
     const freeBytes = await fileSystem.getFreeBytes();
     if (freeBytes < requiredBytes) {
       throw new DownloadError(

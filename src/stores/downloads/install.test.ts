@@ -1,5 +1,7 @@
 import { findCircle } from '@/database/catalog/circles';
 import { createReference } from '@/domain/checklist';
+import { getRequiredBytes } from '@/domain/downloads';
+import { findInstallation } from '@/domain/editions';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import {
   listRequests,
@@ -111,7 +113,7 @@ describe('checklist entries', () => {
   });
 });
 
-describe('update', () => {
+describe('install', () => {
   it('lets a query on the previous data finish, then removes that data', async () => {
     const app = await startTestApp({ edition: EDITION, kinds: ['data'] });
     app.server.publishEdition(createEdition({ supplementSuffix: '!' }));
@@ -138,6 +140,34 @@ describe('update', () => {
     expect(values).not.toContain(null);
   });
 
+  it.each([
+    ['data', 'catalog.db'],
+    ['items', 'items.db'],
+  ])(
+    'asks for enough free space to build the database of %s',
+    async (kind, fileName) => {
+      const app = await startTestApp({
+        edition: createFixtureEdition({ circleCount: 1000 }),
+        kinds: ['data', 'items'],
+      });
+      const { installations } = app.stores.editions.getState();
+      const { edition, directory } = findInstallation(
+        installations,
+        'E101',
+        kind,
+      );
+      const { size, unpackedSize } = edition.archives[kind];
+
+      const databaseSize = await app.adapters.fileSystem.getFileSize(
+        `${directory}/${fileName}`,
+      );
+
+      expect(getRequiredBytes(edition, kind, 0)).toBeGreaterThan(
+        size + unpackedSize + databaseSize,
+      );
+    },
+  );
+
   it('keeps no JSON pages', async () => {
     const app = await startTestApp({ edition: EDITION, kinds: ['data'] });
 
@@ -158,7 +188,10 @@ describe('an invalid archive', () => {
   const editManifest = changes => files =>
     Object.assign(files['manifest.json'], changes);
   const removeFile = prefix => files =>
-    delete files[Object.keys(files).find(path => path.startsWith(prefix))];
+    Reflect.deleteProperty(
+      files,
+      Object.keys(files).find(path => path.startsWith(prefix)),
+    );
 
   async function updateWith(kind, edit, formatVersion = 1) {
     const app = await startTestApp({ edition: EDITION });

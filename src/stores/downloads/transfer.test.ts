@@ -356,7 +356,8 @@ describe('free space', () => {
     jest
       .spyOn(app.adapters.fileSystem, 'getFreeBytes')
       .mockResolvedValue(freeBytes);
-  const requiredBytes = CUTS.size + CUTS.unpackedSize;
+  const requiredBytes =
+    CUTS.size + CUTS.unpackedSize + EDITION.circles.length * 4096;
 
   it('must cover the archive and its unpacked size before any byte is fetched', async () => {
     const app = await startApp();
