@@ -38,6 +38,8 @@ class Simulation {
   private readonly liveEdits = new Set<string>();
   /** Edits that a user has overwritten or removed and not chosen again, with the phones on which that happened. */
   private readonly replacedEdits = new Map<string, TestApp[]>();
+  /** The phone that made each edit, until a user chooses that edit in a conflict. */
+  private readonly authors = new Map<string, TestApp>();
   private readonly lastColors = new Map<number, number>();
   private readonly delayedRequests: LoggedRequest[] = [];
   private memoCount = 0;
@@ -71,6 +73,12 @@ class Simulation {
     cancelProbability = 0.15,
   ) {
     return runSync(phone, direction, ({ conflicts }) => {
+      const conflictsWithOwnExport = conflicts.filter(
+        ({ circleId, base, remote }) =>
+          remote.colorIndex !== base.colorIndex &&
+          this.authors.get(getEditId(circleId, remote.colorIndex)) === phone,
+      );
+      expect(conflictsWithOwnExport).toEqual([]);
       if (this.random.nextBoolean(cancelProbability)) {
         return null;
       }
@@ -188,6 +196,7 @@ class Simulation {
     ]);
     if (next !== null) {
       this.liveEdits.add(getEditId(circleId, next));
+      this.authors.set(getEditId(circleId, next), phone);
     }
   }
 
@@ -199,6 +208,7 @@ class Simulation {
       choice === 'keepLocal' ? [local, remote] : [remote, local];
     for (const field of FIELDS) {
       this.replacedEdits.delete(getEditId(circleId, chosen[field]));
+      this.authors.delete(getEditId(circleId, chosen[field]));
       if (dropped[field] !== chosen[field]) {
         this.liveEdits.delete(getEditId(circleId, dropped[field]));
       }
