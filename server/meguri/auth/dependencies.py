@@ -11,9 +11,8 @@ from meguri.auth.service import get_device_account
 from meguri.dependencies import SessionDep, SettingsDep
 from meguri.errors import MembershipRequiredError, UnauthorizedError
 
-CredentialsDep = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+bearer_scheme = HTTPBearer(auto_error=False)
+CredentialsDep = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 def check_membership(account: Account) -> Account:

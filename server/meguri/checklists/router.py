@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Header, Response
 
 from meguri.auth.dependencies import PaidMemberDep
+from meguri.auth.routing import PaidMemberBodyRoute
 from meguri.checklists import service
 from meguri.checklists.schemas import (
     MAX_EXPORT_ID_LENGTH,
@@ -27,6 +28,7 @@ router = APIRouter(
     prefix="/editions/{edition_id}/checklist",
     tags=["checklists"],
     responses=describe_errors(401, 403, 404),
+    route_class=PaidMemberBodyRoute,
 )
 
 

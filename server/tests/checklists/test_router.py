@@ -3,9 +3,11 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from meguri.checklists.router import MAX_BODY_SIZE
 from meguri.events.publisher import get_account_channel
 from tests.checklists.requests import CHECKLIST_PATH, create_entry, put_checklist
 from tests.editions.sources import publish_edition
+from tests.factories import create_account, create_auth_headers
 
 
 @pytest.fixture(autouse=True)
@@ -168,3 +170,30 @@ def test_entry_count_limit(client, auth_headers, entry_count, expected_status):
     entries = [create_entry(index + 1) for index in range(entry_count)]
 
     assert put_checklist(client, auth_headers, entries).status_code == expected_status
+
+
+def test_body_without_a_token_is_refused_unparsed(client):
+    response = client.put(CHECKLIST_PATH, content="[", headers={"Content-Type": "application/json"})
+
+    assert response.status_code == 401
+
+
+def test_body_of_an_unpaid_account_is_refused_unparsed(context, client):
+    auth_headers = create_auth_headers(context, create_account(context, is_paid_member=False))
+
+    response = client.put(
+        CHECKLIST_PATH, content="[", headers=auth_headers | {"Content-Type": "application/json"}
+    )
+
+    assert response.status_code == 403
+
+
+@pytest.mark.parametrize("is_chunked", [False, True])
+def test_body_past_the_size_limit_is_refused(client, auth_headers, is_chunked):
+    body = b" " * (MAX_BODY_SIZE + 1)
+
+    response = client.put(
+        CHECKLIST_PATH, content=iter([body]) if is_chunked else body, headers=auth_headers
+    )
+
+    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
