@@ -3,7 +3,7 @@ import subprocess
 import sys
 from urllib.parse import urlsplit
 
-import httpx
+import httpx2
 import pytest
 
 from dev.server.stand_ins import find_links
@@ -20,7 +20,7 @@ pytestmark = pytest.mark.usefixtures("context", "worker")
 
 @pytest.fixture
 def browser(web_servers):
-    with httpx.Client(
+    with httpx2.Client(
         base_url=web_servers[0].url, follow_redirects=True, timeout=TIMEOUT_SECONDS
     ) as browser:
         yield browser

@@ -1,7 +1,7 @@
 import json
 from contextlib import ExitStack
 
-import httpx
+import httpx2
 import pytest
 from redis import Redis
 from websockets.exceptions import ConnectionClosed
@@ -21,7 +21,7 @@ from tests.sign_in import submit_sign_in
 
 
 def create_client(web_server):
-    return httpx.Client(base_url=web_server.url, timeout=TIMEOUT_SECONDS)
+    return httpx2.Client(base_url=web_server.url, timeout=TIMEOUT_SECONDS)
 
 
 def export_checklist(web_server, access_token):
