@@ -6,6 +6,7 @@ import {
   getEntry,
   saveMemo,
 } from '@dev/testing/checklistSteps';
+import { pressControl } from '@dev/testing/controls';
 import { renderScreen } from '@dev/testing/render';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { ChecklistScreen } from './ChecklistScreen';
@@ -32,8 +33,6 @@ async function startWithEntries(circleIds, options) {
 
 const renderChecklist = app => renderScreen(app, <ChecklistScreen />);
 const getRow = name => screen.getByRole('button', { name: new RegExp(name) });
-const pressControl = (role, name) =>
-  fireEvent.press(screen.getByRole(role, { name }));
 const requestRemoval = name =>
   fireEvent(getRow(name), 'accessibilityAction', {
     nativeEvent: { actionName: 'remove' },

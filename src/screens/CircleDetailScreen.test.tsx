@@ -6,6 +6,7 @@ import {
   failTransactions,
   getEntry,
 } from '@dev/testing/checklistSteps';
+import { pressButton } from '@dev/testing/controls';
 import { renderApp } from '@dev/testing/render';
 import { startTestApp } from '@dev/testing/startTestApp';
 
@@ -23,8 +24,6 @@ const CIRCLES = [
   { id: 2, name: 'Beta', spaceNo: 2, webUrl: 'javascript:alert(1)' },
 ];
 
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const findMemoField = () => screen.findByPlaceholderText(/What to buy/);
 const typeMemo = async text =>
   fireEvent.changeText(await findMemoField(), text);

@@ -11,6 +11,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { addCircle, getEntry, saveMemo } from '@dev/testing/checklistSteps';
+import { pressControl } from '@dev/testing/controls';
 import { renderScreen } from '@dev/testing/render';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { CirclesScreen } from './CirclesScreen';
@@ -35,8 +36,6 @@ const startApp = (options = {}) =>
 const findCut = name => screen.findByRole('button', { name: new RegExp(name) });
 const findTitle = code =>
   screen.findByRole('heading', { name: `Block ${code}` });
-const pressControl = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const runAction = async (name, actionName) =>
   fireEvent(await findCut(name), 'accessibilityAction', {
     nativeEvent: { actionName },

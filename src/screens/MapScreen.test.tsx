@@ -1,74 +1,20 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addCircle, getEntry } from '@dev/testing/checklistSteps';
+import { pressButton, pressControl } from '@dev/testing/controls';
+import { tapMap } from '@dev/testing/mapSteps';
 import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
-import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { getAnimatedStyle } from 'react-native-reanimated';
-import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
-import {
-  addCircle,
-  findReference,
-  getEntry,
-} from '@dev/testing/checklistSteps';
-import {
-  FRAME_CENTER,
-  layOutMap,
-  runGesture,
-  tapMap,
-  waitForFrames,
-} from '@dev/testing/mapSteps';
-import { renderApp } from '@dev/testing/render';
-import { startTestApp } from '@dev/testing/startTestApp';
-
-const edition = createFixtureEdition({
-  circles: [
-    { id: 1, name: 'Aster', spaceNo: 5 },
-    { id: 2, name: 'Birch', spaceNo: 5, side: 'b' },
-    { id: 3, name: 'Cedar', spaceNo: 6 },
-    { id: 4, name: 'Dahlia', block: 'B', spaceNo: 5 },
-    { id: 5, name: 'Elm', block: 'あ', spaceNo: 3 },
-    { id: 6, name: 'Fern', day: 2, spaceNo: 5 },
-    { id: 7, name: 'Ginkgo', block: 'ア', spaceNo: 1 },
-  ],
-});
-
-// Offsets in dp from side a of A-05, where the map opens when Aster is checked.
-const ASTER_CUT = { x: FRAME_CENTER.x + 60, y: FRAME_CENTER.y };
-const CEDAR_SPACE = { x: FRAME_CENTER.x, y: FRAME_CENTER.y - 44 };
-const DAHLIA_SPACE = { x: FRAME_CENTER.x + 167, y: FRAME_CENTER.y };
-
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-async function openMap(circleIds = [], { visitedIds = [], ...options } = {}) {
-  const app = await startTestApp({ edition, kinds: ['data'], ...options });
-  for (const circleId of circleIds) {
-    await addCircle(app, circleId);
-  }
-  for (const circleId of visitedIds) {
-    await app.stores.checklist
-      .getState()
-      .setVisited(await findReference(app, circleId), true);
-  }
-  await renderApp(app);
-  await fireEvent.press(await screen.findByRole('tab', { name: /Map/ }));
-  await layOutMap();
-  return app;
-}
+  ASTER_CUT,
+  CEDAR_SPACE,
+  findDetail,
+  openMap,
+} from '@dev/testing/openMap';
 
 async function selectOption(selector, option) {
-  await press(new RegExp(`^${selector}: `));
-  await fireEvent.press(
-    await screen.findByRole('radio', { name: new RegExp(`^${option}`) }),
-  );
+  await pressButton(new RegExp(`^${selector}: `));
+  await pressControl('radio', new RegExp(`^${option}`));
 }
 
 const findMap = name => screen.findByRole('img', { name: `Map of ${name}` });
-const findDetail = spaceCode =>
-  screen.findByRole('button', { name: `Show ${spaceCode} on the map` });
 
 describe('opening', () => {
   it('shows the first hall when nothing is checked', async () => {
@@ -98,7 +44,7 @@ describe('opening', () => {
       .mockRejectedValueOnce(new Error('disk I/O error'));
 
     await selectOption('District', 'West');
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(await findMap('West 1-2, Day 1')).toBeOnTheScreen();
   });
@@ -128,7 +74,7 @@ describe('selectors', () => {
   it('counts what is left to visit in each option', async () => {
     await openMap([1, 3, 5]);
 
-    await press(/^District: /);
+    await pressButton(/^District: /);
 
     expect(
       await screen.findByRole('radio', { name: /^East/ }),
@@ -136,114 +82,11 @@ describe('selectors', () => {
   });
 });
 
-describe('taps', () => {
-  it('marks a circle as visited, and names it in a toast', async () => {
-    await openMap([1]);
-
-    await tapMap(ASTER_CUT);
-
-    expect(
-      await screen.findByText('Visited: East A-05a Aster'),
-    ).toBeOnTheScreen();
-    expect(
-      within(screen.getByTestId('map-cut-1')).getByTestId('visited-tick'),
-    ).toBeOnTheScreen();
-  });
-
-  it('opens the only circle of a table', async () => {
-    await openMap([1]);
-
-    await tapMap(CEDAR_SPACE);
-
-    expect(await findDetail('East A-06a')).toBeOnTheScreen();
-  });
-
-  it('offers both circles of a shared table', async () => {
-    await openMap([1]);
-
-    await tapMap(FRAME_CENTER);
-    await press('East A-05b Birch');
-
-    expect(await findDetail('East A-05b')).toBeOnTheScreen();
-  });
-
-  it('opens a circle of a block on the day that has the block', async () => {
-    await openMap([1]);
-
-    await tapMap(DAHLIA_SPACE);
-
-    expect(await findDetail('East B-05a')).toBeOnTheScreen();
-  });
-
-  it('opens nothing where a block is absent on that day', async () => {
-    await openMap([6]);
-
-    await tapMap(DAHLIA_SPACE);
-    await tapMap(ASTER_CUT);
-
-    expect(
-      await screen.findByText('Visited: East A-05a Fern'),
-    ).toBeOnTheScreen();
-    expect(screen.queryByText('Dahlia')).toBeNull();
-  });
-});
-
-it('replaces cuts with color marks when zoomed far out', async () => {
-  await openMap([1, 3], { visitedIds: [3] });
-
-  await runGesture(
-    'map-pinch',
-    [1, 0.2].map(scale => ({ scale, focalX: 195, focalY: 362 })),
-  );
-
-  expect(await screen.findByTestId('map-mark-1')).toHaveTextContent('1');
-  expect(
-    within(screen.getByTestId('map-mark-3')).getByTestId('visited-mark'),
-  ).toBeOnTheScreen();
-  expect(screen.queryByTestId('map-cut-1')).toBeNull();
-});
-
-describe('momentum', () => {
-  const getOffsetX = () =>
-    getAnimatedStyle(screen.getByTestId('hall')).transform[0].translateX;
-
-  async function flingMap(velocityX) {
-    const pan = createGestureController('map-pan');
-    await act(() => {
-      pan.begin();
-      pan.activate();
-      pan.end({ velocityX, velocityY: 0 });
-    });
-  }
-
-  it('keeps the map moving after a fling', async () => {
-    await openMap([1]);
-    const startX = getOffsetX();
-
-    await flingMap(-800);
-
-    await waitFor(() => expect(getOffsetX()).toBeLessThan(startX - 10));
-  });
-
-  it('ignores the touch that stops the map', async () => {
-    const app = await openMap([1]);
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-    await runGesture('map-pan', [{ translationX: 0 }, { translationX: -5 }]);
-
-    await act(() => createGestureController('map-pan').begin());
-    await tapMap(ASTER_CUT);
-    await waitForFrames(3);
-
-    jest.mocked(Date.now).mockRestore();
-    expect(app.adapters.haptics.playedEffects).toEqual([]);
-  });
-});
-
 describe('card', () => {
   it('steps over visited circles and other halls', async () => {
     await openMap([1, 3, 4, 5], { visitedIds: [3] });
 
-    await press('Next unvisited circle');
+    await pressButton('Next unvisited circle');
 
     expect(
       screen.getByRole('button', {
@@ -255,7 +98,7 @@ describe('card', () => {
   it('opens its circle', async () => {
     await openMap([3]);
 
-    await press(/^East A-06a Cedar.*Next/);
+    await pressButton(/^East A-06a Cedar.*Next/);
 
     expect(await findDetail('East A-06a')).toBeOnTheScreen();
   });
@@ -265,7 +108,7 @@ describe('card', () => {
     await tapMap({ ...ASTER_CUT, y: ASTER_CUT.y + 20 });
     await screen.findByText('Visited: East A-05a Aster');
 
-    await press('Next unvisited circle');
+    await pressButton('Next unvisited circle');
 
     expect(
       screen.getByRole('button', { name: /^East A-06a Cedar.*Next/ }),
@@ -293,7 +136,7 @@ describe('card', () => {
     await openMap([1, 5]);
     await tapMap(ASTER_CUT);
 
-    await press(/Go to West 1-2 · 1 left/);
+    await pressButton(/Go to West 1-2 · 1 left/);
 
     expect(await findMap('West 1-2, Day 1')).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { addCircle, saveMemo } from '@dev/testing/checklistSteps';
+import { pressControl } from '@dev/testing/controls';
 import { renderScreen } from '@dev/testing/render';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { SearchScreen } from './SearchScreen';
@@ -30,8 +31,6 @@ const startApp = (options = {}) =>
 const renderSearch = app => renderScreen(app, <SearchScreen />);
 const getInput = () => screen.getByLabelText('Search circles');
 const typeQuery = query => fireEvent.changeText(getInput(), query);
-const pressControl = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const findRow = name => screen.findByRole('button', { name: new RegExp(name) });
 const getMatches = () =>
   screen.getAllByTestId('search-match').map(match => match.props.children);

@@ -1,163 +1,31 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
+import { getTab, openTab, pressButton } from '@dev/testing/controls';
+import { listRequests, silenceWarnings } from '@dev/testing/downloads';
 import {
-  listRequests,
-  runDownload,
-  silenceWarnings,
-  stallRequest,
-} from '@dev/testing/downloads';
-import { renderApp } from '@dev/testing/render';
+  createSettingsEdition,
+  getDownloadRow,
+  openSettings,
+  renderSettings,
+  SETTINGS_EDITION,
+} from '@dev/testing/settingsSteps';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 silenceWarnings();
 
-const createEdition = (options = {}) =>
-  createFixtureEdition({
-    circles: [{ id: 1, items: [{}] }],
-    cutPaddingSize: 1_000_000,
-    ...options,
-  });
-
-const EDITION = createEdition();
-
-const startApp = (kinds, edition = EDITION) => startTestApp({ edition, kinds });
-const getRow = name => within(screen.getByLabelText(name, { exact: true }));
-const getTab = name => screen.getByRole('tab', { name: new RegExp(name) });
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const pressLastButton = async name =>
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-
-async function renderSettings(app) {
-  await renderApp(app);
-  await fireEvent.press(getTab('Settings'));
-  return app;
-}
-
-const openSettings = async (kinds, edition) =>
-  renderSettings(await startApp(kinds, edition));
 
 const waitForSubscribers = (app, count) =>
   waitFor(() => expect(app.server.getSubscriberCount()).toBe(count));
 
-describe('downloads', () => {
-  it('enables the tabs and the other rows once catalog data is Ready', async () => {
-    await openSettings([]);
-    const getCutsButton = () =>
-      screen.getByRole('button', { name: 'Download: Color cuts' });
-    expect(getCutsButton()).toBeDisabled();
-
-    await pressButton('Download: Catalog data');
-
-    await screen.findByText('Ready');
-    expect(getCutsButton()).toBeEnabled();
-    expect(getTab('Map')).toBeEnabled();
-  });
-
-  it('shows progress, and Cancelled after Cancel', async () => {
-    const app = await openSettings(['data']);
-    void stallRequest(app, '/cuts', 1);
-    await pressButton('Download: Color cuts');
-    await screen.findByText('0.3 of 1.0 MB');
-    expect(
-      screen.getByRole('progressbar', { name: 'Color cuts' }),
-    ).toHaveAccessibilityValue({ now: 26 });
-
-    await pressButton('Cancel: Color cuts');
-
-    expect(getRow('Color cuts').getByText('Cancelled')).toBeOnTheScreen();
-  });
-
-  it('resumes a download that a kill interrupted', async () => {
-    const app = await startApp(['data']);
-    const stall = stallRequest(app, '/cuts', 1);
-    void runDownload(app, 'cuts');
-    await stall;
-    await app.restart();
-    await renderSettings(app);
-
-    await pressButton('Resume: Color cuts');
-
-    expect(
-      await screen.findByRole('button', { name: 'Delete: Color cuts' }),
-    ).toBeOnTheScreen();
-  });
-
-  it('says how much storage a download needs', async () => {
-    const app = await openSettings(['data']);
-    jest
-      .spyOn(app.adapters.fileSystem, 'getFreeBytes')
-      .mockResolvedValue(1_500_000);
-
-    await pressButton('Download: Color cuts');
-
-    expect(
-      await screen.findByText('Not enough storage (need 3 MB)'),
-    ).toBeOnTheScreen();
-    expect(await screen.findByText('1.5 MB free')).toBeOnTheScreen();
-  });
-
-  it('deletes nothing until Delete is confirmed', async () => {
-    await openSettings(['data']);
-
-    await pressButton('Delete: Catalog data');
-    await pressButton('Cancel');
-
-    expect(getRow('Catalog data').getByText('Ready')).toBeOnTheScreen();
-  });
-
-  it('disables the tabs after catalog data is deleted', async () => {
-    await openSettings(['data', 'items']);
-
-    await pressButton('Delete: Catalog data');
-    await pressButton('Delete');
-
-    await waitFor(() => expect(getTab('Circles')).toBeDisabled());
-    expect(
-      getRow('Item data').getByText('Needs catalog data'),
-    ).toBeOnTheScreen();
-  });
-
-  it('repairs unreadable catalog data with Retry', async () => {
-    const app = await startApp(['data']);
-    await app.kill();
-    const { directory } = app.stores.catalog.getState().catalog;
-    writeFileSync(
-      join(app.directory, directory, 'catalog.db'),
-      'x'.repeat(4096),
-    );
-    await app.start();
-    await renderSettings(app);
-    expect(
-      screen.getByText('Could not read the data on this phone'),
-    ).toBeOnTheScreen();
-
-    await pressButton('Retry: Catalog data');
-
-    expect(await screen.findByText('Ready')).toBeOnTheScreen();
-  });
-
-  it('shows a banner for an untested format', async () => {
-    await openSettings(['data'], createEdition({ formatVersion: 2 }));
-
-    expect(
-      screen.getByText("This edition's data format is untested"),
-    ).toBeOnTheScreen();
-  });
-});
-
 describe('editions', () => {
   async function openWithoutEditions(prepareServer) {
-    const app = await startTestApp({ edition: EDITION, isSignedIn: false });
+    const app = await startTestApp({
+      edition: SETTINGS_EDITION,
+      isSignedIn: false,
+    });
     prepareServer(app.server);
     await app.signIn();
     return renderSettings(app);
@@ -201,7 +69,7 @@ describe('editions', () => {
 
     await waitFor(() => expect(getTab('Circles')).toBeDisabled());
     expect(
-      getRow('Catalog data').getByText('Not downloaded'),
+      getDownloadRow('Catalog data').getByText('Not downloaded'),
     ).toBeOnTheScreen();
   });
 });
@@ -211,19 +79,19 @@ describe('live updates', () => {
     const app = await openSettings(['data', 'items']);
     await waitForSubscribers(app, 1);
 
-    app.server.publishEdition(createEdition({ supplementSuffix: '!' }));
+    app.server.publishEdition(createSettingsEdition({ supplementSuffix: '!' }));
 
     expect(
       await screen.findByRole('button', { name: 'Update: Catalog data' }),
     ).toBeOnTheScreen();
-    expect(getRow('Item data').getByText('Ready')).toBeOnTheScreen();
+    expect(getDownloadRow('Item data').getByText('Ready')).toBeOnTheScreen();
   });
 
   it('disconnects on another tab', async () => {
     const app = await openSettings(['data']);
     await waitForSubscribers(app, 1);
 
-    await fireEvent.press(getTab('Search'));
+    await openTab('Search');
 
     await waitForSubscribers(app, 0);
   });
@@ -247,7 +115,10 @@ describe('live updates', () => {
 
 describe('account', () => {
   it('asks for sign-in only when a download is tried', async () => {
-    const app = await startApp(['data']);
+    const app = await startTestApp({
+      edition: SETTINGS_EDITION,
+      kinds: ['data'],
+    });
     app.server.revokeTokens();
     await renderSettings(app);
     await waitFor(() =>

@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import {
   addCircle,
@@ -12,6 +6,7 @@ import {
   saveMemo,
 } from '@dev/testing/checklistSteps';
 import type { TestApp } from '@dev/testing/launchTestApp';
+import { pressButton } from '@dev/testing/controls';
 import { renderScreen } from '@dev/testing/render';
 import { startSyncApp } from '@dev/testing/startSyncApp';
 import {
@@ -31,9 +26,6 @@ async function renderSettings(app: TestApp) {
   await waitFor(() => expect(check).toHaveBeenCalled());
   await act(() => check.mock.results[0]?.value as Promise<boolean>);
 }
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const expectText = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
