@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { CircleRowsSkeleton } from '@/components/CircleRowsSkeleton';
-import { LoadError } from '@/components/LoadError';
 import { DEFAULT_FILTER } from '@/domain/checklist';
 import { useAppStore } from '@/hooks/appContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -13,14 +12,10 @@ export function ChecklistPlaceholder() {
   const { t } = useTranslation();
   const { openTab } = useAppNavigation();
   const status = useAppStore('checklist', state => state.status);
-  const loadChecklist = useAppStore('checklist', state => state.loadChecklist);
   const hasEntries = useAppStore('checklistView', view => view.entryCount > 0);
 
   if (status === 'loading') {
     return <CircleRowsSkeleton />;
-  }
-  if (status === 'failed') {
-    return <LoadError onRetry={() => void loadChecklist()} />;
   }
   if (!hasEntries) {
     return (

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { LoadError } from '@/components/LoadError';
 import { ToastHost } from '@/components/ToastHost';
-import { useAppStore } from '@/hooks/appContext';
 import { createThemedStyles } from '@/theme/theme';
 import { HallSection } from './HallSection';
 import { MapSkeleton } from './MapSkeleton';
@@ -10,19 +9,11 @@ import { useMapSelection } from './useMapSelection';
 export function MapSection() {
   const styles = useStyles();
   const { selection, request, selectArea, selectCircle } = useMapSelection();
-  const hasChecklistFailed = useAppStore(
-    'checklist',
-    state => state.status === 'failed',
-  );
-  const loadChecklist = useAppStore('checklist', state => state.loadChecklist);
 
-  if (hasChecklistFailed || request.status === 'failed') {
-    const retry = hasChecklistFailed
-      ? () => void loadChecklist()
-      : request.retryQuery;
+  if (request.status === 'failed') {
     return (
       <View style={styles.floor}>
-        <LoadError onRetry={retry} />
+        <LoadError onRetry={request.retryQuery} />
         <ToastHost />
       </View>
     );
