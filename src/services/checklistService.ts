@@ -48,7 +48,7 @@ export function createChecklistService(database: Database) {
     const [purchases, circles, items] = await Promise.all([
       findPurchases(database, scope),
       catalog ? findCircleSummaries(catalog, circleIds) : [],
-      itemCatalog ? findItems(itemCatalog, circleIds) : [],
+      itemCatalog ? loadItems(itemCatalog, circleIds) : [],
     ]);
     const circlesById = new Map(circles.map(circle => [circle.id, circle]));
     const itemsByCircle = groupBy(items, item => item.circleId);
@@ -105,6 +105,14 @@ export function createChecklistService(database: Database) {
     deletePurchase: (scope: ChecklistScope, purchase: Purchase) =>
       deletePurchase(database, scope, purchase),
   };
+}
+
+/** Damaged item data must not hide the checklist, whose circles then count as without price data. */
+function loadItems(itemCatalog: ItemCatalog, circleIds: number[]) {
+  return findItems(itemCatalog, circleIds).catch((error: unknown) => {
+    console.warn('Loading the items of the checklist failed', error);
+    return [];
+  });
 }
 
 async function applyChanges(
