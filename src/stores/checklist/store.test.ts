@@ -106,6 +106,7 @@ describe('Undo of visited', () => {
   it('restores the recorded value instead of toggling', async () => {
     const reference = await addCircle(app, 1);
     await getState().setVisited(reference, true);
+    await addCircle(app, 1, 2);
     await getState().setVisited(reference, true);
     await getState().undoChange(reference);
     expect(getEntry(app, 1).visited).toBe(true);

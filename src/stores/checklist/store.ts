@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { findItems } from '@/database/catalog/items';
 import {
   isSameScope,
@@ -7,15 +8,17 @@ import {
   type CircleReference,
   type EntryChanges,
 } from '@/domain/checklist';
+import { hasSameFields } from '@/domain/checklistMerge';
 import { omitKey } from '@/domain/collections';
 import {
   addTotals,
   putEntry,
   type DetailedEntry,
+  type EntryMap,
 } from '@/domain/detailedEntry';
 import type { Purchase } from '@/domain/purchases';
+import { createSerialQueue } from '@/platform/createSerialQueue';
 import type { ChecklistService } from '@/services/checklistService';
-import { createSerialQueue } from '@/services/serialQueue';
 import type { CatalogStore } from '../catalog/store';
 import type { PreferencesStore } from '../preferences/store';
 import { TOAST_DURATION_MS } from '../toast/store';
@@ -61,7 +64,11 @@ export function createChecklistStore(
         const entries = await (isCatalogInScope
           ? service.loadEntries(scope, catalog, itemCatalog)
           : service.loadEntries(scope, null, null));
-        result = { status: 'ready', entries, undos: new Map() };
+        result = {
+          status: 'ready',
+          entries,
+          undos: selectValidUndos(get(), entries),
+        };
       } catch (error) {
         console.warn('Loading the checklist failed', error);
         result = { status: 'failed' };
@@ -121,7 +128,12 @@ export function createChecklistStore(
     ): Promise<void> {
       return enqueueTask(async () => {
         const update = await service.updateEntry(scope, reference, changes);
-        publishEntry(scope, update.entry, createUndo?.(update.previous));
+        const undo = createUndo?.(update.previous);
+        // The second write of a double tap changes nothing, and keeps the Undo of the first.
+        const firstUndo = shallow(undo, changes)
+          ? get().undos.get(reference.circleId)
+          : undefined;
+        publishEntry(scope, update.entry, firstUndo ?? undo);
       });
     }
 
@@ -170,6 +182,10 @@ export function createChecklistStore(
       undoChange: async reference => {
         const undo = get().undos.get(reference.circleId);
         if (undo) {
+          // The timer expires only the original, so a failed Undo can be retried later.
+          set({
+            undos: new Map(get().undos).set(reference.circleId, { ...undo }),
+          });
           await writeEntry(requireScope(), reference, undo);
         }
       },
@@ -211,6 +227,20 @@ export function createChecklistStore(
     }
   });
   return store;
+}
+
+/** An import that changed a circle is a later write to it, which cancels its Undo. */
+function selectValidUndos(
+  { undos, entries }: ChecklistState,
+  loadedEntries: EntryMap,
+): Map<number, EntryChanges> {
+  return new Map(
+    [...undos].filter(([circleId]) => {
+      const entry = entries.get(circleId);
+      const loadedEntry = loadedEntries.get(circleId);
+      return entry && loadedEntry && hasSameFields(entry, loadedEntry);
+    }),
+  );
 }
 
 function putPurchase(purchases: Purchase[], purchase: Purchase): Purchase[] {
