@@ -54,7 +54,7 @@ export function createStores(services: Services) {
     }),
     checklistView: createChecklistViewStore(checklist, preferences, catalog),
     circleSheet: createCircleSheetStore(),
-    toast: createToastStore(),
+    toast: createToastStore(checklist),
   };
   return { ...stores, startup: createStartupStore(stores) };
 }

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import type { ChecklistStore } from '../checklist/types';
 
 export const TOAST_DURATION_MS = 4000;
 
@@ -16,11 +17,9 @@ export interface ToastState {
   hideToast: () => void;
 }
 
-export type ToastStore = ReturnType<typeof createToastStore>;
-
-export function createToastStore() {
+export function createToastStore(checklistStore: ChecklistStore) {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  return createStore<ToastState>()((set, get) => ({
+  const store = createStore<ToastState>()((set, get) => ({
     toast: null,
     showToast: toast => {
       clearTimeout(timer);
@@ -32,4 +31,12 @@ export function createToastStore() {
       set({ toast: null });
     },
   }));
+
+  // A toast's Retry or Undo writes to the current user and edition, so it must not outlive them.
+  checklistStore.subscribe(({ scope }, previous) => {
+    if (scope !== previous.scope) {
+      store.getState().hideToast();
+    }
+  });
+  return store;
 }
