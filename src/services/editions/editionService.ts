@@ -27,10 +27,9 @@ const EDITIONS_DIRECTORY = 'editions';
 const LIST_KEY = 'editions/list';
 const INSTALLATIONS_KEY = 'editions/installations';
 
-// Both can be downloaded again, so a shape that this version cannot read counts as empty.
-const listSchema = z.object({ editions: z.array(editionSchema).catch([]) });
+const listSchema = z.object({ editions: z.array(editionSchema).default([]) });
 const installationsSchema = z.object({
-  installations: z.array(installationSchema).catch([]),
+  installations: z.array(installationSchema).default([]),
 });
 
 /** The file whose absence shows that an installation's directory is gone. */
