@@ -20,6 +20,15 @@ describe('parseSpaceCode', () => {
     ['東7ﾎｰﾙ【B】05', null, null, '東', 'B', 5, ['a', 'b']],
     ['A-12b', null, null, null, 'A', 12, ['b']],
     ['ア12', null, null, null, 'ア', 12, ['a', 'b']],
+    ['C101 1日目 東A-12b', 1, null, '東', 'A', 12, ['b']],
+    ['東A-12abにいます！', null, null, '東', 'A', 12, ['a', 'b']],
+    ['ねこ@土曜東ナ52a 新刊あり', null, 6, '東', 'ナ', 52, ['a']],
+    ['冬コミ2日目【西あ-03b】です', 2, null, '西', 'あ', 3, ['b']],
+    ['12月30日 東ア12a', null, null, '東', 'ア', 12, ['a']],
+    ['明日 東ア12a', null, null, '東', 'ア', 12, ['a']],
+    ['1日目土東ア12a', 1, 6, '東', 'ア', 12, ['a']],
+    ['Simon East A-12 all day', null, null, '東', 'A', 12, ['a', 'b']],
+    ['東A-12a&b', null, null, '東', 'A', 12, ['a', 'b']],
   ])('parses %s', (text, day, weekday, district, blockCode, spaceNo, sides) => {
     expect(parseSpaceCode(text)).toEqual({
       day,
@@ -55,6 +64,9 @@ describe('parseSpaceCode', () => {
     'A-12b ねこ',
     '猫12',
     'Day 1',
+    '東A-12c',
+    'Beast A1',
+    '東方project 12',
   ])('returns null for "%s"', text => {
     expect(parseSpaceCode(text)).toBeNull();
   });

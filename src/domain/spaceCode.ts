@@ -29,27 +29,39 @@ const DISTRICTS_BY_ENGLISH_NAME = new Map([
 ]);
 
 const SEPARATORS =
-  /(?:ホール|ブロック|hall|block|[-\s‐-―−ー/_・·,、:"'‘’“”〝〟()[\]{}<>「」『』【】〔〕〈〉《》])+/gi;
+  /(?:ホール|ブロック|hall|block|[-\s‐-―−ー/_・·,、:@&"'‘’“”〝〟()[\]{}<>「」『』【】〔〕〈〉《》])+/gi;
 
-// Matches text whose separators are single spaces.
-const SPACE_CODE = new RegExp(
-  [
-    `^(?:(?<japaneseDay>[1-4${KANJI_DAY_NUMBERS}])日目|day ?(?<englishDay>[1-4]))?`,
-    `(?:(?<kanjiWeekday>[${KANJI_WEEKDAYS}])(?:曜日?)?|(?<englishWeekday>${ENGLISH_WEEKDAYS.join('|')})(?:(?:s|nes|rs|ur)?day)?)?`,
-    '(?:(?<district>[東西南北]|east|west|south|north)(?:地区)?)?',
-    // The hall, such as 7 or 1-3, is ignored: the district and the block imply it.
-    '(?:\\d{1,3}(?: \\d)?)?',
-    '(?<blockCode>[a-zぁ-ゖァ-ヺ])',
-    '(?<spaceNo>\\d{1,3})',
-    '(?<sides>a ?b|a|b)?$',
-  ].join(' ?'),
+// These match text whose separators are single spaces.
+const DAY = `(?:(?<japaneseDay>[1-4${KANJI_DAY_NUMBERS}])日目|day ?(?<englishDay>[1-4]))`;
+const WEEKDAY = `(?:(?<kanjiWeekday>[${KANJI_WEEKDAYS}])(?:曜日?)?|(?<englishWeekday>${ENGLISH_WEEKDAYS.join('|')})(?:(?:s|nes|rs|ur)?day)?)`;
+const DISTRICT = '(?:(?<district>[東西南北]|east|west|south|north)(?:地区)?)';
+const SPACE = [
+  // The hall, such as 7 or 1-3, is ignored: the district and the block imply it.
+  '(?:\\d{1,3}(?: \\d)?)?',
+  '(?<blockCode>[a-zぁ-ゖァ-ヺ])',
+  '(?<spaceNo>\\d{1,3})',
+  '(?<sides>a ?b|a|b)?',
+].join(' ?');
+
+const WHOLE_CODE = new RegExp(
+  `^${DAY}? ?${WEEKDAY}? ?${DISTRICT}? ?${SPACE}$`,
   'i',
 );
 
-/** Returns null unless the whole of `text` is a space code, such as 'East A-12b' or '(土)東7C-06b'. */
+// The lookarounds keep parts of other words out, such as the 日 of 明日 and the 'east' of 'Beast'.
+const EMBEDDED_CODE = new RegExp(
+  `${DAY}? ?(?:(?<![^ 目])${WEEKDAY})? ?(?<![a-z])${DISTRICT} ?${SPACE}(?![a-z\\d])`,
+  'i',
+);
+
+/**
+ * Reads a space code, such as 'East A-12b' or '(土)東7C-06b', and returns null without one.
+ * A code that names its district can be part of a longer text, such as 'C101 東A-12bにいます'.
+ */
 export function parseSpaceCode(text: string): SpaceCode | null {
   const normalized = text.normalize('NFKC').replace(SEPARATORS, ' ').trim();
-  const groups = SPACE_CODE.exec(normalized)?.groups;
+  const match = WHOLE_CODE.exec(normalized) ?? EMBEDDED_CODE.exec(normalized);
+  const groups = match?.groups;
   if (!groups?.blockCode) {
     return null;
   }
