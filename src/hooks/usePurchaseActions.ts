@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { CircleReference } from '@/domain/checklist';
 import type { OwnItem } from '@/domain/ownItem';
 import type { Purchase } from '@/domain/purchases';
+import { createRandomHex } from '@/services/randomHex';
 import { useServices, useStores } from './appContext';
 import { useSave } from './useSave';
 
@@ -39,7 +40,7 @@ export function usePurchaseActions(reference: CircleReference) {
   ): Promise<void> {
     return checklist.getState().savePurchase(reference, {
       circleId: reference.circleId,
-      itemId: `own-${crypto.getRandomBytes(OWN_ITEM_ID_BYTES).join('-')}`,
+      itemId: `own-${createRandomHex(crypto, OWN_ITEM_ID_BYTES)}`,
       kind: 'own',
       format: null,
       quantity: 1,

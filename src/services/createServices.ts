@@ -14,7 +14,6 @@ export async function createServices(apiUrl: string, adapters: Adapters) {
   const session = createSessionService(apiUrl, adapters);
   const editions = createEditionService(adapters, session);
   return {
-    apiUrl,
     adapters,
     userDatabase,
     session,

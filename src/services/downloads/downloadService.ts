@@ -32,8 +32,6 @@ export interface DownloadOptions {
   onProgress: (progress: DownloadProgress) => void;
 }
 
-export type DownloadService = ReturnType<typeof createDownloadService>;
-
 export function createDownloadService(
   apiUrl: string,
   adapters: Adapters,

@@ -21,8 +21,6 @@ const tokensSchema = z.object({
 
 type Tokens = z.infer<typeof tokensSchema>;
 
-export type TokenManager = ReturnType<typeof createTokenManager>;
-
 /** Keeps the tokens in the keychain, which is first read when a request needs them. */
 export function createTokenManager(client: ApiClient, keychain: Keychain) {
   const enqueueTask = createSerialQueue();

@@ -32,8 +32,6 @@ export interface DownloadsState {
   waitUntilIdle: () => Promise<void>;
 }
 
-export type DownloadsStore = ReturnType<typeof createDownloadsStore>;
-
 /** The latest operation on one archive. The next one waits for `completion`, which never rejects. */
 interface Operation {
   controller: AbortController;

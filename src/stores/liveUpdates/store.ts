@@ -14,8 +14,6 @@ export interface LiveUpdatesState {
   stopLiveUpdates: () => void;
 }
 
-export type LiveUpdatesStore = ReturnType<typeof createLiveUpdatesStore>;
-
 export function createLiveUpdatesStore(
   service: LiveUpdateService,
   session: SessionStore,

@@ -3,7 +3,7 @@ import type { ChecklistScope, CircleReference } from '@/domain/checklist';
 import { omitKey } from '@/domain/collections';
 import type { ChecklistStore } from '../checklist/types';
 
-export const MEMO_IDLE_MS = 1000;
+const MEMO_IDLE_MS = 1000;
 
 /** Memo text that is not stored yet. It outlives the screen on which it was typed. */
 export interface MemoDraft {

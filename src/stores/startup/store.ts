@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { createSerialQueue } from '@/services/serialQueue';
+import { createSerialQueue } from '@/platform/createSerialQueue';
 import type { ChecklistStore } from '../checklist/types';
 import type { EditionsStore } from '../editions/store';
 import type { MemoDraftsStore } from '../memoDrafts/store';
