@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { CircleReference, ColorIndex } from '@/domain/checklist';
 import { formatCircle } from '@/i18n/catalogText';
+import { getDraftKey } from '@/stores/memoDrafts/store';
 import { useServices, useStores } from './appContext';
 import { useSave } from './useSave';
 
@@ -50,7 +50,12 @@ export function useCircleActions() {
 
     async function requestRemoval(reference: CircleReference): Promise<void> {
       await memoDrafts.getState().flushMemos();
-      if (getEntry(reference)?.memo) {
+      const draftKey = getDraftKey(
+        checklist.getState().scope,
+        reference.circleId,
+      );
+      const unsavedMemo = memoDrafts.getState().drafts.get(draftKey)?.text;
+      if (unsavedMemo || getEntry(reference)?.memo) {
         circleSheet.getState().openSheet({ kind: 'remove', reference });
       } else {
         removeCircle(reference);
@@ -59,7 +64,6 @@ export function useCircleActions() {
 
     return {
       openColorPicker: (reference: CircleReference) => {
-        Keyboard.dismiss();
         haptics.playImpact();
         circleSheet.getState().openSheet({ kind: 'color', reference });
       },
