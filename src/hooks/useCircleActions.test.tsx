@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { addCircle, failTransactions } from '@dev/testing/checklistSteps';
-import { silenceWarnings } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { renderApp } from '@dev/testing/render';
 import { startTestApp } from '@dev/testing/startTestApp';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 async function renderChecklist() {
   const edition = createFixtureEdition({

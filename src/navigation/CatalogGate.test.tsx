@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { saveMemo } from '@dev/testing/checklistSteps';
-import { silenceWarnings } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { renderScreen } from '@dev/testing/render';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { CircleDetail } from '@/sections/circleDetail/CircleDetail';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 async function renderDetailAfterFailedLoad() {
   const edition = createFixtureEdition({ circles: [{ id: 1 }] });

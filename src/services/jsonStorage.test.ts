@@ -1,8 +1,8 @@
 import { addCircle, getEntry } from '@dev/testing/checklistSteps';
-import { silenceWarnings } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 const getPreferencesKey = app =>
   `users/${app.stores.session.getState().account.userId}/preferences`;

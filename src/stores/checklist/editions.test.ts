@@ -1,6 +1,6 @@
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { addCircle, getEntry } from '@dev/testing/checklistSteps';
-import { silenceWarnings } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { DEFAULT_FILTER } from '@/domain/checklist';
 
@@ -8,7 +8,7 @@ const circles = [{ id: 1, items: [{ price: 500 }] }];
 
 let app;
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 beforeEach(async () => {
   app = await startTestApp({ edition: createFixtureEdition({ circles }) });
