@@ -10,8 +10,6 @@ import {
 export function createNodeDatabases(directory: string): DatabaseFactory {
   return createStrictDatabaseFactory(path => {
     const connection = new BetterSqlite(join(directory, path), { timeout: 0 });
-    // SQLite's default, which the phone uses; better-sqlite3 raises it to 16 MB.
-    connection.pragma('cache_size = -2000');
     return {
       async execute(sql, parameters) {
         // On the phone, a statement runs on another thread while the event loop continues.

@@ -29,7 +29,9 @@ export function createStrictDatabaseFactory(
       openPaths.add(path);
       try {
         const driver = await openDriver(path);
+        // SQLite's defaults, which the phone uses and the other builds change.
         await driver.execute('PRAGMA foreign_keys = OFF', []);
+        await driver.execute('PRAGMA cache_size = -2000', []);
         return await createDatabase(
           createConnection(driver, () => openPaths.delete(path)),
         );
