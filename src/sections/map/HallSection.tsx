@@ -85,11 +85,13 @@ export function HallSection({
             onSelectCircle={onSelectCircle}
           />
         ) : (
-          <StatusCard
-            areaId={areaId}
-            unvisitedCircles={unvisitedCircles}
-            onSelectArea={onSelectArea}
-          />
+          hall.status !== 'failed' && (
+            <StatusCard
+              areaId={areaId}
+              unvisitedCircles={unvisitedCircles}
+              onSelectArea={onSelectArea}
+            />
+          )
         )}
       </View>
       <SpaceSheet

@@ -1,10 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { createThemedStyles } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
 
 const ISLAND_INDEXES = [0, 1, 2];
 
 export function MapSkeleton() {
+  const styles = useStyles();
   return (
     <Skeleton style={styles.hall}>
       {ISLAND_INDEXES.map(index => (
@@ -14,7 +15,7 @@ export function MapSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   hall: {
     flex: 1,
     flexDirection: 'row',
@@ -22,5 +23,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     paddingHorizontal: spacing.sm,
   },
-  island: { width: '20%', height: '56%' },
-});
+  // The default fill barely differs from the map's background.
+  island: { width: '20%', height: '56%', backgroundColor: colors.border },
+}));
