@@ -7,11 +7,13 @@ const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/bench'];
 
 /** @type {import('jest').Config} */
 module.exports = {
-  testTimeout: 30_000,
+  // With an empty cache, a file's first test also transforms React Native's lazy modules.
+  testTimeout: 120_000,
   projects: [
     {
       roots,
       displayName: 'logic',
+      restoreMocks: true,
       testMatch: ['**/*.test.ts'],
       testEnvironment: 'node',
       transform: expoPreset.transform,
@@ -21,6 +23,7 @@ module.exports = {
     {
       roots,
       displayName: 'ui',
+      restoreMocks: true,
       testMatch: ['**/*.test.tsx', '**/*.bench.tsx'],
       preset: 'jest-expo',
       resolver: 'react-native-reanimated/jest/resolver',

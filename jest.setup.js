@@ -11,12 +11,16 @@ jest.mock(
 // interop evaluates every lazy export, including native modules that Jest lacks.
 Object.setPrototypeOf(require('react-native'), {});
 
-// The bottom sheet passes dependency arrays to Reanimated's hooks, which warn at every call site.
+// The bottom sheet causes these two warnings whatever the app does.
+const IGNORED_WARNINGS = [
+  // It passes dependency arrays to Reanimated's hooks.
+  'Dependencies should only be used on the web',
+  // It asks for the native tag of its scroll view, and the test renderer has none.
+  "Couldn't find the scrollable node handle id",
+];
 const logWarning = console.warn;
 console.warn = (...values) => {
-  if (
-    !String(values[0]).includes('Dependencies should only be used on the web')
-  ) {
+  if (!IGNORED_WARNINGS.some(text => String(values[0]).includes(text))) {
     logWarning(...values);
   }
 };

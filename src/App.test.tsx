@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createNodeAdapters } from '@dev/node/createNodeAdapters';
 import { createTemporaryDirectory } from '@dev/node/createTemporaryDirectory';
 import '@dev/testing/render';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { App } from './App';
 
 const createAdapters = options =>
@@ -37,7 +38,7 @@ it('starts again when the root component remounts in the same runtime', async ()
 });
 
 it('starts on Retry after the database failed to open', async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
+  silenceWarnings();
   const adapters = createAdapters();
   jest
     .spyOn(adapters.databases, 'open')

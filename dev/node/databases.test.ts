@@ -5,20 +5,22 @@ function createDatabases() {
   return createNodeDatabases(createTemporaryDirectory());
 }
 
-async function execute(sql, parameters = []) {
+async function executeSql(sql, parameters = []) {
   const database = await createDatabases().open('test.db');
   await database.execute('CREATE TABLE memos (text TEXT)');
   return database.execute(sql, parameters);
 }
 
 it('cuts a string at its first NUL on read, and not on write', async () => {
-  const rows = await execute('SELECT ?1 AS text, hex(?1) AS bytes', ['a\0b']);
+  const rows = await executeSql('SELECT ?1 AS text, hex(?1) AS bytes', [
+    'a\0b',
+  ]);
 
   expect(rows).toEqual([{ text: 'a', bytes: '610062' }]);
 });
 
 it('binds whole numbers as INTEGER and others as REAL', async () => {
-  const rows = await execute(
+  const rows = await executeSql(
     'SELECT ? / 2 AS whole, ? / 2 AS fraction',
     [3, 3.5],
   );
@@ -27,11 +29,15 @@ it('binds whole numbers as INTEGER and others as REAL', async () => {
 });
 
 it.each([true, undefined])('refuses the parameter %s', async value => {
-  await expect(execute('SELECT ?', [value])).rejects.toThrow('parameters[0]');
+  await expect(executeSql('SELECT ?', [value])).rejects.toThrow(
+    'parameters[0]',
+  );
 });
 
 it('leaves foreign keys unenforced by default', async () => {
-  expect(await execute('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 0 }]);
+  expect(await executeSql('PRAGMA foreign_keys')).toEqual([
+    { foreign_keys: 0 },
+  ]);
 });
 
 it.each([
@@ -45,7 +51,7 @@ it.each([
   ['SELECT floor(1.5)', 'math extension'],
   ['DELETE FROM memos LIMIT 1', 'LIMIT on UPDATE or DELETE'],
 ])('refuses %s', async (sql, message) => {
-  await expect(execute(sql)).rejects.toThrow(message);
+  await expect(executeSql(sql)).rejects.toThrow(message);
 });
 
 it.each([
@@ -53,11 +59,11 @@ it.each([
   'CREATE TRIGGER t AFTER INSERT ON memos BEGIN SELECT 1; SELECT 2; END;',
   'DELETE FROM memos WHERE rowid IN (SELECT rowid FROM memos LIMIT 1)',
 ])('accepts %s', async sql => {
-  expect(await execute(sql)).toEqual([]);
+  expect(await executeSql(sql)).toEqual([]);
 });
 
 it('reports errors without a SQLite result code', async () => {
-  await expect(execute('SELECT missing')).rejects.not.toHaveProperty('code');
+  await expect(executeSql('SELECT missing')).rejects.not.toHaveProperty('code');
 });
 
 it('refuses to open a file twice', async () => {

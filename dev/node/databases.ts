@@ -7,19 +7,34 @@ import {
   type BoundValue,
 } from '../sqlite/createStrictDatabaseFactory';
 
+/** The phone's errors carry a message and no SQLite result code. */
+function runWithPhoneErrors<Result>(operation: () => Result): Result {
+  try {
+    return operation();
+  } catch (error) {
+    throw new Error(String(error), { cause: error });
+  }
+}
+
+function openConnection(filePath: string): BetterSqlite.Database {
+  const connection = new BetterSqlite(filePath, { timeout: 0 });
+  // SQLite's default, which the phone uses; better-sqlite3 raises it to 16 MB.
+  connection.pragma('cache_size = -2000');
+  return connection;
+}
+
 export function createNodeDatabases(directory: string): DatabaseFactory {
   return createStrictDatabaseFactory(path => {
-    const connection = new BetterSqlite(join(directory, path), { timeout: 0 });
+    const connection = runWithPhoneErrors(() =>
+      openConnection(join(directory, path)),
+    );
     return {
       async execute(sql, parameters) {
         // On the phone, a statement runs on another thread while the event loop continues.
         await setImmediate();
-        try {
-          return runStatement(connection, sql, parameters);
-        } catch (error) {
-          // The phone's errors carry a message and no SQLite result code.
-          throw new Error(String(error), { cause: error });
-        }
+        return runWithPhoneErrors(() =>
+          runStatement(connection, sql, parameters),
+        );
       },
       close() {
         connection.close();

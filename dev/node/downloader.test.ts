@@ -6,7 +6,7 @@ import { createTemporaryDirectory } from './createTemporaryDirectory';
 import { createNodeDownloader } from './downloader';
 
 /** Downloads from a server that answers with `respond`, over an existing file. */
-async function download(respond, overrides = {}) {
+async function runDownload(respond, overrides = {}) {
   const directory = createTemporaryDirectory();
   writeFileSync(join(directory, 'chunk'), 'previous content');
   const server = createServer((_request, response) => respond(response));
@@ -38,19 +38,23 @@ function sendPartialBody(response, onSent) {
 }
 
 it('replaces the destination and reports progress for status 200', async () => {
-  const result = await download(response => response.end('abc'));
+  const result = await runDownload(response => response.end('abc'));
 
   expect(result).toEqual({ status: 200, progress: [3], content: 'abc' });
 });
 
 it('replaces the destination and reports no progress for status 206', async () => {
-  const result = await download(response => response.writeHead(206).end('abc'));
+  const result = await runDownload(response =>
+    response.writeHead(206).end('abc'),
+  );
 
   expect(result).toEqual({ status: 206, progress: [], content: 'abc' });
 });
 
 it('resolves with an error status and keeps the destination', async () => {
-  const result = await download(response => response.writeHead(401).end('{}'));
+  const result = await runDownload(response =>
+    response.writeHead(401).end('{}'),
+  );
 
   expect(result).toEqual({
     status: 401,
@@ -60,7 +64,7 @@ it('resolves with an error status and keeps the destination', async () => {
 });
 
 it('rejects when the connection drops', async () => {
-  const result = download(response =>
+  const result = runDownload(response =>
     sendPartialBody(response, () => response.destroy()),
   );
 
@@ -68,13 +72,15 @@ it('rejects when the connection drops', async () => {
 });
 
 it('rejects when the body stalls for longer than timeoutMs', async () => {
-  await expect(download(sendPartialBody, { timeoutMs: 100 })).rejects.toThrow();
+  await expect(
+    runDownload(sendPartialBody, { timeoutMs: 100 }),
+  ).rejects.toThrow();
 });
 
 it('rejects on an abort', async () => {
   const controller = new AbortController();
 
-  const result = download(sendPartialBody, {
+  const result = runDownload(sendPartialBody, {
     signal: controller.signal,
     onProgress: () => controller.abort(),
   });

@@ -1,13 +1,18 @@
 /** Compiles both release bundles to Hermes bytecode, and fails if either contains development code. */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { findDevelopmentSources } from './findDevelopmentSources';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 
+// React Native pins the compiler that matches its Hermes runtime.
+const reactNativeRequire = createRequire(
+  require.resolve('react-native/package.json'),
+);
 const hermesCompilerPath = join(
-  dirname(require.resolve('hermes-compiler/package.json')),
+  dirname(reactNativeRequire.resolve('hermes-compiler/package.json')),
   'hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',

@@ -17,7 +17,7 @@ const darkLogo = createColorLogo('#74D38E');
 const ICON_VIEWPORT = 72;
 const SPLASH_LOGO_POINTS = 160;
 
-function rasterize(paths: LogoPath[], pixelSize: number): Sharp {
+function rasterizePaths(paths: LogoPath[], pixelSize: number): Sharp {
   const elements = paths.map(({ data, color, strokeWidth }) =>
     strokeWidth
       ? `<path d="${data}" fill="none" stroke="${color}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>`
@@ -87,7 +87,7 @@ async function writeAndroidAssets() {
       splashViewport,
     ),
     // Android 7 has no adaptive icons.
-    'mipmap-xxxhdpi/ic_launcher.png': rasterize([disc, ...iconLogo], 192),
+    'mipmap-xxxhdpi/ic_launcher.png': rasterizePaths([disc, ...iconLogo], 192),
   };
   for (const [path, content] of Object.entries(assets)) {
     await writeAsset(`${ANDROID_RESOURCES}/${path}`, content);
@@ -97,26 +97,29 @@ async function writeAndroidAssets() {
 async function writeIosAssets() {
   const assets = {
     // The App Store refuses a default icon that has an alpha channel.
-    'AppIcon.appiconset/light.png': rasterize(iconLogo, 1024).flatten({
+    'AppIcon.appiconset/light.png': rasterizePaths(iconLogo, 1024).flatten({
       background: GREEN,
     }),
-    'AppIcon.appiconset/dark.png': rasterize(darkLogo, 1024),
-    'AppIcon.appiconset/tinted.png': rasterize(monochromeLogo, 1024).flatten({
+    'AppIcon.appiconset/dark.png': rasterizePaths(darkLogo, 1024),
+    'AppIcon.appiconset/tinted.png': rasterizePaths(
+      monochromeLogo,
+      1024,
+    ).flatten({
       background: '#000000',
     }),
-    'BootSplashLogo.imageset/light@2x.png': rasterize(
+    'BootSplashLogo.imageset/light@2x.png': rasterizePaths(
       lightLogo,
       2 * SPLASH_LOGO_POINTS,
     ),
-    'BootSplashLogo.imageset/light@3x.png': rasterize(
+    'BootSplashLogo.imageset/light@3x.png': rasterizePaths(
       lightLogo,
       3 * SPLASH_LOGO_POINTS,
     ),
-    'BootSplashLogo.imageset/dark@2x.png': rasterize(
+    'BootSplashLogo.imageset/dark@2x.png': rasterizePaths(
       darkLogo,
       2 * SPLASH_LOGO_POINTS,
     ),
-    'BootSplashLogo.imageset/dark@3x.png': rasterize(
+    'BootSplashLogo.imageset/dark@3x.png': rasterizePaths(
       darkLogo,
       3 * SPLASH_LOGO_POINTS,
     ),

@@ -12,7 +12,7 @@ type Schemas = components['schemas'];
 export type ArchiveKind = keyof Schemas['EditionArchives'];
 
 /** An archive's files by path: bytes for an image, and otherwise a value to write as JSON. */
-export type ArchiveFiles = Record<string, Uint8Array | object>;
+type ArchiveFiles = Record<string, Uint8Array | object>;
 
 export interface Archive {
   content: Buffer;

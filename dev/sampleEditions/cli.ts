@@ -25,7 +25,7 @@ const argumentsSchema = z.object({
   seed: z.coerce.number().int().optional(),
 });
 
-async function main(): Promise<void> {
+async function runCli(): Promise<void> {
   const { values } = parseArgs({
     options: {
       'output-directory': { type: 'string' },
@@ -49,7 +49,7 @@ async function main(): Promise<void> {
   );
 }
 
-main().catch((error: unknown) => {
+runCli().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 });

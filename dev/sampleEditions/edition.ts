@@ -92,7 +92,7 @@ export function createSampleEdition({
  * Returns the ID of the circle at `index` in venue order. IDs are unrelated to that order, and
  * every edition uses the same ones for different circles.
  */
-export function getCircleId(index: number): number {
+function getCircleId(index: number): number {
   return 10_000_000 + (((index + 1) * 618_041) % 1_000_003);
 }
 

@@ -56,7 +56,7 @@ async function renderEdition(
   return { ...rows, archives: createArchives(rows, { images }) };
 }
 
-async function main(): Promise<void> {
+async function runCli(): Promise<void> {
   const { values } = parseArgs({
     options: {
       host: { type: 'string' },
@@ -77,7 +77,7 @@ async function main(): Promise<void> {
   console.log(`The stand-in server listens on ${server.url}`);
 }
 
-main().catch((error: unknown) => {
+runCli().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 });

@@ -57,13 +57,3 @@ export async function listUninstalledFiles(app: TestApp): Promise<string[]> {
     )
     .filter(path => installations.every(({ directory }) => directory !== path));
 }
-
-/** Silences the warnings that the app logs for each injected fault. Call it at the top of a Jest file. */
-export function silenceWarnings(): void {
-  beforeEach(() => {
-    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  });
-  afterEach(() => {
-    jest.restoreAllMocks();
-  });
-}

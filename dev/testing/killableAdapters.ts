@@ -2,7 +2,7 @@ import type { Database } from '@/platform/types';
 import type { NodeAdapters } from '../node/createNodeAdapters';
 
 /** Receives the name and the arguments of each storage or download call, before the call runs. */
-export type CallListener = (name: string, parameters: unknown[]) => void;
+type CallListener = (name: string, parameters: unknown[]) => void;
 
 export interface KillableAdapters {
   adapters: NodeAdapters;

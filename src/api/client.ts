@@ -12,7 +12,7 @@ const errorResponseSchema = z.object({
   message: z.string(),
 }) satisfies z.ZodType<Schemas['ErrorResponse']>;
 
-export type RequestConfig = Omit<AxiosRequestConfig, 'headers'> & {
+type RequestConfig = Omit<AxiosRequestConfig, 'headers'> & {
   headers?: Record<string, string | undefined>;
 };
 

@@ -4,7 +4,7 @@ import { createThemedStyles } from '@/theme/theme';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
-// Below this width the name would be unreadable, so the block code takes its place.
+// Below this width the name would be unreadable, so the block code replaces it.
 const MIN_WIDTH_FOR_NAME = 60;
 
 interface Props {

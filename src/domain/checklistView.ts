@@ -13,7 +13,7 @@ export interface HallGroup {
   circleIds: number[];
 }
 
-export interface ChecklistTotals {
+interface ChecklistTotals {
   circleCount: number;
   visitedCount: number;
   /** The circles that have no catalog items. */

@@ -29,7 +29,7 @@ export type Edition = z.infer<typeof editionSchema>;
 
 /** The record that makes one unpacked archive current. */
 export const installationSchema = z.object({
-  /** The edition as listed at download time. It stands in once the server stops listing it. */
+  /** The edition as listed at download time. It is the fallback once the server stops listing it. */
   edition: editionSchema,
   kind: z.enum(ARCHIVE_KINDS),
   directory: z.string(),

@@ -4,7 +4,7 @@ export const MAX_QUANTITY = 99;
 
 /** In display order. An 'own' item is one that the user added. */
 const ITEM_KINDS = ['new', 'back', 'own'] as const;
-export type ItemKind = (typeof ITEM_KINDS)[number];
+type ItemKind = (typeof ITEM_KINDS)[number];
 
 /** The user's quantity and bought tick for one item, with a copy of that item. */
 export interface Purchase {

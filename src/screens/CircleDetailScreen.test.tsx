@@ -8,6 +8,7 @@ import {
 } from '@dev/testing/checklistSteps';
 import { pressButton } from '@dev/testing/controls';
 import { renderApp } from '@dev/testing/render';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 const CIRCLES = [
@@ -47,7 +48,7 @@ async function addOwnItem(title, price) {
   await pressButton('Save');
 }
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+beforeEach(silenceWarnings);
 
 describe('memo', () => {
   it('shows "Saved" after blur', async () => {
@@ -153,7 +154,7 @@ describe('items', () => {
     ).toBeOnTheScreen();
   });
 
-  it('leads to Settings without item data', async () => {
+  it('links to Settings without item data', async () => {
     await openDetail({ kinds: ['data'] });
     await pressButton('Download item data in Settings');
     expect(

@@ -13,6 +13,7 @@ import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { addCircle, getEntry, saveMemo } from '@dev/testing/checklistSteps';
 import { pressControl } from '@dev/testing/controls';
 import { renderScreen } from '@dev/testing/render';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { CirclesScreen } from './CirclesScreen';
 
@@ -236,7 +237,7 @@ describe('cuts', () => {
 it('offers Retry when a block cannot be read', async () => {
   const app = await startApp();
   const { database } = app.stores.catalog.getState().catalog;
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  silenceWarnings();
   jest
     .spyOn(database, 'execute')
     .mockRejectedValueOnce(new Error('disk I/O error'));
@@ -247,7 +248,6 @@ it('offers Retry when a block cannot be read', async () => {
   await waitFor(() =>
     expect(screen.getAllByTestId('cut-cell')).toHaveLength(2),
   );
-  warn.mockRestore();
 });
 
 it('warns of an untested data format', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '@dev/testing/render';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { ColorLabelsScreen } from './ColorLabelsScreen';
 
@@ -30,7 +31,7 @@ it('cuts a label at 20 characters with a message', async () => {
 });
 
 it('keeps the label in the form when saving fails', async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
+  silenceWarnings();
   const app = await renderForm();
   jest
     .spyOn(app.adapters.keyValueStorage, 'setItem')

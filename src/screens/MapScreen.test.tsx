@@ -8,6 +8,7 @@ import {
   findDetail,
   openMap,
 } from '@dev/testing/openMap';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 
 async function selectOption(selector, option) {
   await pressButton(new RegExp(`^${selector}: `));
@@ -37,6 +38,7 @@ describe('opening', () => {
   });
 
   it('offers Retry when the hall cannot be read', async () => {
+    silenceWarnings();
     const app = await openMap();
     const { database } = app.stores.catalog.getState().catalog;
     jest
@@ -132,7 +134,7 @@ describe('card', () => {
     expect(getEntry(app, 1).visited).toBe(true);
   });
 
-  it('leads to the next hall with circles left', async () => {
+  it('links to the next hall with circles left', async () => {
     await openMap([1, 5]);
     await tapMap(ASTER_CUT);
 

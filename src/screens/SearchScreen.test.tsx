@@ -3,6 +3,7 @@ import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { addCircle, saveMemo } from '@dev/testing/checklistSteps';
 import { pressControl } from '@dev/testing/controls';
 import { renderScreen } from '@dev/testing/render';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { SearchScreen } from './SearchScreen';
 
@@ -146,7 +147,7 @@ describe('results', () => {
   it('offers Retry when the search fails', async () => {
     const app = await startApp();
     const { database } = app.stores.catalog.getState().catalog;
-    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    silenceWarnings();
     jest
       .spyOn(database, 'execute')
       .mockRejectedValueOnce(new Error('disk I/O error'));
@@ -156,7 +157,6 @@ describe('results', () => {
     await pressControl('button', 'Retry');
 
     expect(await findRow('豆電球')).toBeOnTheScreen();
-    warn.mockRestore();
   });
 });
 

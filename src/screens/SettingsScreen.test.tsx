@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { getTab, openTab, pressButton } from '@dev/testing/controls';
-import { listRequests, silenceWarnings } from '@dev/testing/downloads';
+import { listRequests } from '@dev/testing/downloads';
 import {
   createSettingsEdition,
   getDownloadRow,
@@ -10,9 +10,10 @@ import {
   renderSettings,
   SETTINGS_EDITION,
 } from '@dev/testing/settingsSteps';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 const pressLastButton = async name =>
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
@@ -134,7 +135,7 @@ describe('account', () => {
     ).toBeOnTheScreen();
   });
 
-  it('leads a lapsed member to the account page', async () => {
+  it('opens the account page for a lapsed member', async () => {
     const app = await openSettings(['data']);
     app.server.setMembership(false);
 

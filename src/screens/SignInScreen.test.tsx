@@ -17,7 +17,7 @@ it('shows the disclaimer', async () => {
   expect(screen.getByText(/^Meguri is unofficial\./)).toBeOnTheScreen();
 });
 
-it('leads a paid member to Settings, with the other tabs disabled', async () => {
+it('opens Settings for a paid member, with the other tabs disabled', async () => {
   await renderSignIn();
 
   await pressSignIn();

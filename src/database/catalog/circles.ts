@@ -5,7 +5,7 @@ export const CIRCLE_SUMMARY_COLUMNS = `
   circles.id, name, areas.day, district, hall, areaId, blockId,
   blocks.code AS blockCode, spaceNo, side, cutPath`;
 
-export const CIRCLE_COLUMNS = `${CIRCLE_SUMMARY_COLUMNS},
+const CIRCLE_COLUMNS = `${CIRCLE_SUMMARY_COLUMNS},
   nameReading, author, publication, supplement, webUrl,
   mapX, mapY, mapW, mapH, layout`;
 

@@ -5,7 +5,7 @@ import type { Marker } from './markers';
 import { getSideRect, getTableRect, type Table } from './tables';
 
 /** In dp. A smaller target cannot be told from its neighbors (WCAG 2.2's minimum target size). */
-export const MIN_TARGET_SIZE = 24;
+const MIN_TARGET_SIZE = 24;
 
 /** In dp. A touch on the floor this close to a target counts as a touch on it. */
 const TOUCH_SLOP = 8;

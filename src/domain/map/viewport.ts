@@ -1,8 +1,8 @@
 import { clamp, getCenter, type Point, type Rect, type Size } from './geometry';
 
 // Each zoom level is the size of a table on screen, in dp.
-export const DEFAULT_TABLE_DP = 44;
-export const MAX_TABLE_DP = 132;
+const DEFAULT_TABLE_DP = 44;
+const MAX_TABLE_DP = 132;
 /** Between these sizes, color marks fade into cuts. */
 export const CUT_FADE_TABLE_DP = { start: 18, end: 22 };
 
@@ -53,7 +53,7 @@ export function getDefaultScale({ tableSize }: ViewportBounds): number {
 }
 
 /** Returns the scale that shows the whole hall, which is also the minimum. */
-export function getFitScale(bounds: ViewportBounds): number {
+function getFitScale(bounds: ViewportBounds): number {
   'worklet';
   const { hallSize, frame } = bounds;
   return Math.min(
@@ -82,7 +82,7 @@ export function getPanLimits(
 }
 
 /** Returns the allowed viewport that is closest to showing `hallPoint` at `screenPoint`. */
-export function alignViewport(
+function alignViewport(
   hallPoint: Point,
   screenPoint: Point,
   requestedScale: number,

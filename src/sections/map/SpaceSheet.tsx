@@ -17,7 +17,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Offers both circles of a table side by side, as they stand to a visitor. */
+/** Offers both circles of a table side by side, in the order that a visitor sees from the aisle. */
 export function SpaceSheet({ choice, onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();

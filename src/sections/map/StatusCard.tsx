@@ -19,7 +19,7 @@ interface Props {
   onSelectArea: (areaId: number) => void;
 }
 
-/** The card of a hall with nothing left to visit. It leads to the next hall that has something. */
+/** The card of a hall with nothing left to visit. It links to the next hall with unvisited circles. */
 export function StatusCard({ areaId, unvisitedCircles, onSelectArea }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -114,7 +114,6 @@ describe('momentum', () => {
     await tapMap(ASTER_CUT);
     await waitForFrames(3);
 
-    jest.mocked(Date.now).mockRestore();
     expect(app.adapters.haptics.playedEffects).toEqual([]);
   });
 });

@@ -2,11 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { getTab, pressButton } from '@dev/testing/controls';
-import {
-  runDownload,
-  silenceWarnings,
-  stallRequest,
-} from '@dev/testing/downloads';
+import { runDownload, stallRequest } from '@dev/testing/downloads';
 import {
   createSettingsEdition,
   getDownloadRow,
@@ -14,9 +10,10 @@ import {
   renderSettings,
   SETTINGS_EDITION,
 } from '@dev/testing/settingsSteps';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 it('enables the tabs and the other rows once catalog data is Ready', async () => {
   await openSettings([]);

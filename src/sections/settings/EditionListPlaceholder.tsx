@@ -6,7 +6,7 @@ import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
 
-/** Stands in for the edition and its downloads until the phone knows an edition. */
+/** Replaces the edition and its downloads while the edition list is empty. */
 export function EditionListPlaceholder() {
   const { t } = useTranslation();
   const status = useAppStore('editions', state => state.listStatus);

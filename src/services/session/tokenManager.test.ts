@@ -1,8 +1,9 @@
 import { fetchEditions } from '@/api/editions';
-import { listRequests, silenceWarnings } from '@dev/testing/downloads';
+import { listRequests } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 const REFRESH = { path: '/auth/refresh' };
 
@@ -59,7 +60,7 @@ it('does not refresh again for a 401 that arrives after the refresh', async () =
   expect(listRequests(app, '/auth/refresh')).toHaveLength(1);
 });
 
-it('gives up after one refresh', async () => {
+it('rejects after one refresh', async () => {
   const { app, sendRequest } = await startClient();
   app.server.injectFault(
     { type: 'status', status: 401 },

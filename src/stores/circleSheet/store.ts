@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import type { CircleReference } from '@/domain/checklist';
 
 /** The color picker or the removal confirmation, which any screen can open. */
-export interface CircleSheet {
+interface CircleSheet {
   kind: 'color' | 'remove';
   reference: CircleReference;
 }

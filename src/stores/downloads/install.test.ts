@@ -7,11 +7,11 @@ import {
   listRequests,
   listUninstalledFiles,
   runDownload,
-  silenceWarnings,
 } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 const createEdition = (options = {}) =>
   createFixtureEdition({

@@ -7,11 +7,11 @@ import {
   getJob,
   listUninstalledFiles,
   runDownload,
-  silenceWarnings,
 } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 jest.setTimeout(180_000);
 
 /** Every archive of the edition reveals `version`, and the cuts take two ranges. */

@@ -6,9 +6,9 @@ import {
   listRequests,
   listUninstalledFiles,
   runDownload,
-  silenceWarnings,
   stallRequest,
 } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import {
   createTransferEdition,
   listOffsets,
@@ -17,7 +17,7 @@ import {
   startWithPartialFile,
 } from '@dev/testing/transferSteps';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 const NEW_EDITION = createTransferEdition(60_000);
 
@@ -74,7 +74,7 @@ describe('resume', () => {
     expect(listOffsets(app)).not.toContain(0);
   });
 
-  it('continues by itself when the token expires', async () => {
+  it('continues automatically when the token expires', async () => {
     const app = await startTransferApp();
     app.server.injectFault(
       { type: 'callback', run: () => app.server.expireAccessTokens() },

@@ -5,9 +5,9 @@ import {
   listRequests,
   listUninstalledFiles,
   runDownload,
-  silenceWarnings,
   stallRequest,
 } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import {
   listOffsets,
   startTransferApp,
@@ -16,7 +16,7 @@ import {
 } from '@dev/testing/transferSteps';
 import { waitUntil } from '@dev/testing/waitUntil';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 const CUTS = TRANSFER_EDITION.archives.cuts.info;
 

@@ -1,10 +1,11 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
-import { listUninstalledFiles, silenceWarnings } from '@dev/testing/downloads';
+import { listUninstalledFiles } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 const E101 = createFixtureEdition({ circleCount: 20 });
 const E100 = createFixtureEdition({ circleCount: 20, editionNumber: 100 });

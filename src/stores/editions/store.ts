@@ -13,7 +13,7 @@ import type { PreferencesStore } from '../preferences/store';
 import type { SessionStore } from '../session/store';
 import { createCatalogSwitcher } from './catalogSwitcher';
 
-export interface InstallationChange {
+interface InstallationChange {
   added: Installation[];
   removed: Installation[];
 }

@@ -1,9 +1,10 @@
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
-import { listRequests, silenceWarnings } from '@dev/testing/downloads';
+import { listRequests } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { waitUntil } from '@dev/testing/waitUntil';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 const E100 = createFixtureEdition({ circleCount: 20, editionNumber: 100 });
 
@@ -70,7 +71,7 @@ it('does not ask for sign-in when the server refuses it', async () => {
   expect(app.stores.session.getState().accessPrompt).toBeNull();
 });
 
-it("disconnects at sign-out and forgets the user's revisions", async () => {
+it("disconnects at sign-out and clears the user's revisions", async () => {
   const app = await startConnected();
   app.server.injectFault({ type: 'lostRequest' }, { path: '/auth/revoke' });
   app.server.setChecklist('E101', []);

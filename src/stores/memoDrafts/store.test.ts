@@ -1,5 +1,6 @@
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { failTransactions, getEntry } from '@dev/testing/checklistSteps';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 
 let app;
@@ -59,7 +60,7 @@ it('keeps text that is typed during a save as a draft', async () => {
 });
 
 it('keeps a draft whose save fails', async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
+  silenceWarnings();
   failTransactions(app);
   typeMemo(1, 'Two copies');
   await getState().flushMemos();

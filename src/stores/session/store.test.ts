@@ -1,14 +1,11 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
-import {
-  listRequests,
-  runDownload,
-  silenceWarnings,
-} from '@dev/testing/downloads';
+import { listRequests, runDownload } from '@dev/testing/downloads';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { waitUntil } from '@dev/testing/waitUntil';
 
-silenceWarnings();
+beforeEach(silenceWarnings);
 
 const getSession = app => app.stores.session.getState();
 

@@ -6,7 +6,7 @@ import type {
 } from '@/services/session/sessionService';
 
 /** Asks the user to restore access, after the server refused a network action. */
-export interface AccessPrompt {
+interface AccessPrompt {
   reason: 'unauthorized' | 'membershipRequired';
   /** Runs the refused action again. */
   retryAction: () => void;

@@ -8,6 +8,7 @@ import {
   saveMemo,
 } from '@dev/testing/checklistSteps';
 import type { TestApp } from '@dev/testing/launchTestApp';
+import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startSecondPhone, startSyncApp } from '@dev/testing/startSyncApp';
 import {
   countUnexportedChanges,
@@ -65,7 +66,7 @@ it('replaces a lone surrogate, which the server refuses', async () => {
   expect(getRemoteRows(app)).toEqual([[1, 1, 'a\uFFFD']]);
 });
 
-it('does not wipe the server from a fresh install', async () => {
+it('does not clear the remote checklist from a fresh install', async () => {
   const app = await startSyncApp();
   setRemoteRows(app, [[1, 1, 'a']]);
 
@@ -91,7 +92,7 @@ it('merges again when another phone writes just before the PUT', async () => {
   ]);
 });
 
-it('gives up after three stale attempts', async () => {
+it('fails after three stale attempts', async () => {
   const app = await startSyncApp();
   app.server.injectFault(
     { type: 'callback', run: () => setRemoteRows(app, []) },
@@ -149,7 +150,7 @@ it('includes a memo that is still being typed', async () => {
 });
 
 it('refuses to leave out a memo that cannot be stored', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  silenceWarnings();
   const app = await startSyncApp([[1, 1, '']]);
   await typeMemo(app, 1, 'draft');
   failTransactions(app);
@@ -157,7 +158,6 @@ it('refuses to leave out a memo that cannot be stored', async () => {
   const { failure } = await runSync(app, 'export');
 
   expect(failure).toBe('unsavedMemo');
-  warn.mockRestore();
 });
 
 it('refuses more than 40,000 entries', async () => {

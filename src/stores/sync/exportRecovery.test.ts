@@ -30,7 +30,7 @@ async function failExport(app: TestApp, type: 'lostRequest' | 'lostReply') {
 }
 
 describe('after a lost reply', () => {
-  it('does not bring back an entry removed on this phone', async () => {
+  it('does not restore an entry removed on this phone', async () => {
     const app = await startSyncApp();
     await addCircle(app, 1);
     await failExport(app, 'lostReply');
@@ -42,7 +42,7 @@ describe('after a lost reply', () => {
     expect(getRemoteRows(app)).toEqual([]);
   });
 
-  it('does not bring back an entry removed on another phone', async () => {
+  it('does not restore an entry removed on another phone', async () => {
     const app = await startSyncApp();
     await addCircle(app, 1);
     await failExport(app, 'lostReply');

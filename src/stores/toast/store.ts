@@ -3,7 +3,7 @@ import type { ChecklistStore } from '../checklist/types';
 
 export const TOAST_DURATION_MS = 4000;
 
-export interface ToastContent {
+interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
   /** Hides the toast as soon as this circle's Undo is cancelled. */
