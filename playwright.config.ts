@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -9,6 +11,8 @@ export default defineConfig({
   tsconfig: 'tsconfig.dev.json',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
+  // Each worker runs a browser and an API server.
+  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,

@@ -69,7 +69,7 @@ test.describe('with one checked circle', () => {
     await expect(page.getByText('You have visited them all')).toBeVisible();
   });
 
-  test('removes a swiped row, and Undo brings it back', async ({
+  test('removes a swiped row, and Undo restores it', async ({
     app,
     checklist,
     edition,
@@ -77,6 +77,7 @@ test.describe('with one checked circle', () => {
     touch,
   }) => {
     const row = checklist.getRow(edition.findCircle());
+    await app.disableToastExpiry();
     await touch.swipe(row, 'left');
     await app.getButton('Remove').tap();
     await expect(page.getByText('No circles checked yet')).toBeVisible();
@@ -96,4 +97,33 @@ test.describe('with one checked circle', () => {
 
     await expect(page.getByRole('radio', { name: 'Day 2' })).toBeChecked();
   });
+});
+
+test('scrolls the title away under large text on a small phone', async ({
+  app,
+  checklist,
+  edition,
+  emulatePhone,
+  page,
+  sync,
+  touch,
+}) => {
+  const title = page.getByRole('heading', { name: 'Checklist' });
+  await app.startWithArchives(['data']);
+  await sync.importEntries(
+    edition.circles
+      .slice(0, 12)
+      .map(({ id }) => ({ circleId: id, colorIndex: 1 })),
+  );
+  await app.setDeviceState({ textScale: 1.5 });
+  await emulatePhone('small');
+  await app.start();
+  await expect(checklist.getRows().first()).toBeAttached();
+  // A trial tap fails when another element, such as the sticky hall header, covers the title.
+  await title.tap({ trial: true });
+
+  await touch.drag({ x: 160, y: 360 }, { y: -300 });
+
+  await expect(title).not.toBeInViewport();
+  await expect(checklist.getRows().nth(2)).toBeInViewport();
 });

@@ -8,12 +8,6 @@ const getTitle = (page: Page, code: string) =>
 const getBlockButtons = (page: Page) =>
   page.getByRole('radiogroup', { name: 'Blocks' }).getByRole('radio');
 
-async function chooseOption(page: Page, title: string, option: string) {
-  await page.getByRole('button', { name: `${title}: ` }).tap();
-  await page.getByRole('dialog').getByRole('radio', { name: option }).tap();
-  await expect(page.locator('[role=dialog]')).toHaveCount(0);
-}
-
 /** Retries because Chromium drops a tap that closely follows a swipe or a scroll. */
 async function selectLastBlock(page: Page) {
   const button = getBlockButtons(page).last();
@@ -117,11 +111,12 @@ test('the next block follows the finger, and a cancelled drag returns', async ({
 });
 
 test('a swipe skips a block that is absent on the day', async ({
+  app,
   page,
   touch,
 }) => {
-  await chooseOption(page, 'Day', 'Day 2');
-  await chooseOption(page, 'District', 'South');
+  await app.selectOption('Day', 'Day 2');
+  await app.selectOption('District', 'South');
   await expect(getTitle(page, 'a')).toBeVisible();
 
   await touch.swipe(page.getByTestId('pager'), 'left');
@@ -172,7 +167,7 @@ test('the day and the block are restored after a restart', async ({
   app,
   page,
 }) => {
-  await chooseOption(page, 'Day', 'Day 2');
+  await app.selectOption('Day', 'Day 2');
   await selectLastBlock(page);
   const title = await getBlockButtons(page).last().getAttribute('aria-label');
 

@@ -1,4 +1,3 @@
-import type { Circle } from '@/domain/catalog';
 import { getCenter, type Point } from '@/domain/map/geometry';
 import { formatCircle } from '@/i18n/catalogText';
 
@@ -6,11 +5,6 @@ import { expect, test } from './support/fixtures';
 
 /** The center of the part of the map that no control covers, on the large phone. */
 const FRAME_CENTER = { x: 195, y: 383 };
-
-const isAt = (spaceNo: number, side: string) => (circle: Circle) =>
-  circle.blockCode === 'A' &&
-  circle.spaceNo === spaceNo &&
-  circle.side === side;
 
 function expectNear(point: Point, expected: Point): void {
   expect(Math.hypot(point.x - expected.x, point.y - expected.y)).toBeLessThan(
@@ -29,9 +23,10 @@ test('acceptance 8: ticks a tapped cut, and Undo restores it', async ({
   map,
   page,
 }) => {
-  const circle = edition.findCircle(isAt(12, 'b'));
+  const circle = edition.findCircleAt('A-12b');
   await checklist.addCircle(circle, 1);
   await app.openTab('Map');
+  await app.disableToastExpiry();
 
   await map.tapCut(circle);
 
@@ -53,7 +48,7 @@ test('acceptance 9: opens the circle at an unchecked space', async ({
   page,
   t,
 }) => {
-  const circle = edition.findCircle(isAt(12, 'b'));
+  const circle = edition.findCircleAt('A-12b');
   await app.openTab('Map');
 
   await map.tapSpace(circle);
@@ -87,13 +82,13 @@ test('opens a circle that takes a whole table without asking', async ({
 
 test.describe('with a checked circle', () => {
   test.beforeEach(async ({ app, checklist, edition, map }) => {
-    await checklist.addCircle(edition.findCircle(isAt(12, 'b')), 1);
+    await checklist.addCircle(edition.findCircleAt('A-12b'), 1);
     await app.openTab('Map');
     await map.getSettledBox();
   });
 
   test('pinches about the fingers', async ({ edition, map, touch }) => {
-    const circle = edition.findCircle(isAt(14, 'a'));
+    const circle = edition.findCircleAt('A-14a');
     const point = await map.getSpacePoint(circle);
 
     await touch.pinch(point, 2.5);
@@ -108,7 +103,7 @@ test.describe('with a checked circle', () => {
     page,
     touch,
   }) => {
-    const circle = edition.findCircle(isAt(14, 'a'));
+    const circle = edition.findCircleAt('A-14a');
     const point = await map.getSpacePoint(circle);
 
     await touch.doubleTap(point);
@@ -123,7 +118,7 @@ test.describe('with a checked circle', () => {
     map,
     touch,
   }) => {
-    const circle = edition.findCircle(isAt(12, 'b'));
+    const circle = edition.findCircleAt('A-12b');
     const start = await map.getSettledBox();
 
     await touch.drag(await map.getCutPoint(circle), { x: -60 });
@@ -138,7 +133,7 @@ test.describe('with a checked circle', () => {
     map,
     page,
   }) => {
-    const circle = edition.findCircle(isAt(12, 'b'));
+    const circle = edition.findCircleAt('A-12b');
 
     await app.getButton('Show the whole hall').tap();
 
@@ -181,10 +176,10 @@ test('pans to the far corner after switching from a small hall to a large one', 
   touch,
 }) => {
   await app.openTab('Map');
-  await map.selectOption('district', 'South');
+  await app.selectOption('District', 'South');
   const smallBox = await map.getSettledBox();
-  await map.selectOption('district', 'East');
-  await map.selectOption('hall', 'Hall 1-3');
+  await app.selectOption('District', 'East');
+  await app.selectOption('Hall', 'Hall 1-3');
 
   for (let dragIndex = 0; dragIndex < 6; dragIndex += 1) {
     await touch.drag({ x: 370, y: 600 }, { x: -350, y: -350 });

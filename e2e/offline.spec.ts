@@ -5,13 +5,11 @@ test('keeps the checklist and its cuts across a restart with the server stopped'
   app,
   checklist,
   edition,
-  touch,
 }) => {
   const circle = edition.findCircle();
   await app.startWithArchives();
   await app.openTab('Circles');
-  await touch.longPress(app.getButton(circle.name));
-  await checklist.pickColor(3);
+  await checklist.setColor(app.getButton(circle.name), 3);
 
   await apiServer.stop();
   await app.start();

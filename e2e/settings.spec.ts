@@ -17,7 +17,7 @@ test('acceptance 2: catalog data reaches Ready, and Circles shows the first bloc
     row.getByRole('progressbar').waitFor(),
     tapButton(row, 'Download'),
   ]);
-  await expect(row).toContainText('Ready', { timeout: 90_000 });
+  await app.waitForArchive('data');
   await app.openTab('Circles');
 
   await expect(app.getButton(/East A-01a/)).toBeVisible();
@@ -42,7 +42,7 @@ test('a download killed halfway resumes from its last range', async ({
   const response = await responsePromise;
   expect(response.status()).toBe(206);
   expect(response.request().headers().range).toMatch(/^bytes=262144-/);
-  await expect(row).toContainText('Ready', { timeout: 90_000 });
+  await app.waitForArchive('cuts');
 });
 
 test('a download in airplane mode fails, and Retry completes it', async ({
@@ -58,7 +58,7 @@ test('a download in airplane mode fails, and Retry completes it', async ({
   await context.setOffline(false);
   await tapButton(row, 'Retry');
 
-  await expect(row).toContainText('Ready', { timeout: 90_000 });
+  await app.waitForArchive('data');
 });
 
 test('Update replaces the catalog data under the open tabs', async ({
@@ -71,9 +71,7 @@ test('Update replaces the catalog data under the open tabs', async ({
   await app.openTab('Settings');
 
   await tapButton(app.getDownloadRow('data'), 'Update');
-  await expect(app.getDownloadRow('data')).toContainText('Ready', {
-    timeout: 90_000,
-  });
+  await app.waitForArchive('data');
   await app.openTab('Circles');
 
   await expect(app.getButton(/East A-01a/)).toBeVisible();
@@ -82,15 +80,13 @@ test('Update replaces the catalog data under the open tabs', async ({
 test('the edition picker works with the server stopped', async ({
   apiServer,
   app,
-  page,
 }) => {
   await app.startWithArchives(['data']);
   await apiServer.stop();
   await app.start();
   await app.openTab('Settings');
 
-  await app.getButton('Edition:').tap();
-  await page.getByRole('radio', { name: 'Summer Comic Fair 100' }).tap();
+  await app.selectOption('Edition', 'Summer Comic Fair 100');
 
   await expect(app.getDownloadRow('data')).toContainText('Not downloaded');
   await expect(app.getTab('Circles')).toBeDisabled();
@@ -107,7 +103,7 @@ test('live updates connect only while Settings is open', async ({
   );
   await app.startWithArchives(['data']);
   const socket = await socketPromise;
-  const { id: circleId } = edition.findCircle(() => true);
+  const { id: circleId } = edition.findCircle();
 
   await Promise.all([
     socket.waitForEvent('framereceived', ({ payload }) =>

@@ -5,22 +5,27 @@ export interface DeviceState {
   freeBytes: number;
   /** Makes every write to a database, a file or key-value storage fail. */
   isStorageFailing: boolean;
+  /** Rejects, or delays until it is cleared, each statement that contains `sql`. The default is every statement. */
+  queryFault: { type: 'error' | 'stall'; sql?: string } | null;
+  /** Makes `fileSystem.getUri` throw, which crashes a screen that renders an image. */
+  isFileUriFailing: boolean;
 }
 
 declare global {
   interface Window {
     setDeviceState(changes: Partial<DeviceState>): void;
-    /** The text of each opened share sheet, oldest first. */
-    sharedTexts: string[];
   }
 }
 
 const STORAGE_KEY = 'deviceState';
+const CHANGE_EVENT = 'devicestatechange';
 
 const DEFAULT_STATE: DeviceState = {
   textScale: 1,
   freeBytes: 32 * 1024 ** 3,
   isStorageFailing: false,
+  queryFault: null,
+  isFileUriFailing: false,
 };
 
 export function getDeviceState(): DeviceState {
@@ -36,10 +41,32 @@ export function saveDeviceState(changes: Partial<DeviceState>): void {
     STORAGE_KEY,
     JSON.stringify({ ...getDeviceState(), ...changes }),
   );
+  dispatchEvent(new Event(CHANGE_EVENT));
 }
 
 export function assertStorageWritable(): void {
   if (getDeviceState().isStorageFailing) {
     throw new Error('The write failed because isStorageFailing is true');
   }
+}
+
+export function assertFileUriAvailable(): void {
+  if (getDeviceState().isFileUriFailing) {
+    throw new Error('getUri failed because isFileUriFailing is true');
+  }
+}
+
+/** Resolves once no `queryFault` delays `sql`. */
+export async function applyQueryFault(sql: string): Promise<void> {
+  const { queryFault } = getDeviceState();
+  if (!queryFault || !sql.includes(queryFault.sql ?? '')) {
+    return;
+  }
+  if (queryFault.type === 'error') {
+    throw new Error("The statement failed because queryFault.type is 'error'");
+  }
+  await new Promise(resolve =>
+    addEventListener(CHANGE_EVENT, resolve, { once: true }),
+  );
+  await applyQueryFault(sql);
 }

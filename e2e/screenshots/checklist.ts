@@ -12,24 +12,17 @@ test('checklist', async ({
   t,
   touch,
 }) => {
-  const findAt = (spaceNo: number, side: string, blockCode = 'A') =>
-    edition.findCircle(
-      circle =>
-        circle.blockCode === blockCode &&
-        circle.spaceNo === spaceNo &&
-        circle.side === side,
-    );
-  const featured = findAt(12, 'b');
+  const featured = edition.findCircleAt('A-12b');
   await app.startWithArchives();
   await app.openTab('Checklist');
   await capture('empty');
 
-  await checklist.addCircle(findAt(1, 'b'), 1);
-  await checklist.addCircle(findAt(2, 'a'), 5);
-  await checklist.addCircle(findAt(10, 'a'), 7);
+  await checklist.addCircle(edition.findCircleAt('A-1b'), 1);
+  await checklist.addCircle(edition.findCircleAt('A-2a'), 5);
+  await checklist.addCircle(edition.findCircleAt('A-10a'), 7);
   await checklist.addCircle(featured, 1);
-  await checklist.addCircle(findAt(6, 'a', 'B'), 4);
-  await checklist.addCircle(findAt(3, 'a', 'あ'), 3);
+  await checklist.addCircle(edition.findCircleAt('B-6a'), 4);
+  await checklist.addCircle(edition.findCircleAt('あ-3a'), 3);
   await checklist.addCircle(
     edition.findCircle(({ day }) => day === 2),
     2,
@@ -40,9 +33,9 @@ test('checklist', async ({
   await checklist.goBack();
   await app.openTab('Checklist');
   await capture('undo', {
-    prepare: () => checklist.getTick(findAt(2, 'a')).tap(),
+    prepare: () => checklist.getTick(edition.findCircleAt('A-2a')).tap(),
   });
-  await checklist.getTick(findAt(2, 'a')).tap();
+  await checklist.getTick(edition.findCircleAt('A-2a')).tap();
   await expect(app.getButton(t('common.undo'))).toBeHidden();
   await capture('list');
 
@@ -64,11 +57,12 @@ test('checklist', async ({
 
   await page.getByRole('checkbox', { name: '1: ' }).tap();
   await capture('swiped', {
-    prepare: () => touch.swipe(checklist.getRow(findAt(1, 'b')), 'left'),
+    prepare: () =>
+      touch.swipe(checklist.getRow(edition.findCircleAt('A-1b')), 'left'),
   });
 
-  await touch.swipe(checklist.getRow(findAt(1, 'b')), 'right');
-  await checklist.getTick(findAt(1, 'b')).tap();
+  await touch.swipe(checklist.getRow(edition.findCircleAt('A-1b')), 'right');
+  await checklist.getTick(edition.findCircleAt('A-1b')).tap();
   await checklist.getTick(featured).tap();
   await page.getByRole('checkbox', { name: t('checklist.hideVisited') }).tap();
   await expect(page.getByText(t('checklist.allVisited'))).toBeVisible();
@@ -113,10 +107,34 @@ test('entries that the catalog lacks', async ({
   await app.start();
   await app.openTab('Settings');
   await app.getButton(t('downloads.update')).tap();
-  await expect(app.getDownloadRow('data')).toContainText(t('downloads.ready'));
+  await app.waitForArchive('data');
   await app.openTab('Checklist');
   await capture('delisted-and-unknown');
 
   await checklist.getCircleButton(circle).tap();
   await capture('delisted-detail');
+});
+
+test('launch with large text on the small phone', async ({
+  app,
+  capture,
+  checklist,
+  edition,
+  emulatePhone,
+  sync,
+}) => {
+  await app.startWithArchives(['data']);
+  await sync.importEntries(
+    edition.circles
+      .slice(0, 12)
+      .map(({ id }) => ({ circleId: id, colorIndex: 1 })),
+  );
+  await app.setDeviceState({ textScale: 1.5 });
+  await emulatePhone('small');
+  await capture('large-text-launch', {
+    prepare: async () => {
+      await app.start();
+      await checklist.getRows().first().waitFor();
+    },
+  });
 });

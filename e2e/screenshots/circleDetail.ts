@@ -1,4 +1,4 @@
-import { expect, test } from '../support/screenshots';
+import { test } from '../support/screenshots';
 
 test('circle detail', async ({ app, capture, checklist, edition, page, t }) => {
   const circle = edition.findCircle(({ name }) => name === 'こもれび通信');
@@ -6,7 +6,7 @@ test('circle detail', async ({ app, capture, checklist, edition, page, t }) => {
   const chooseQuantity = async (rowIndex: number, name: string) => {
     await itemRows.nth(rowIndex).getByRole('button').tap();
     await page.getByRole('radio', { name }).tap();
-    await expect(page.locator('[role=dialog]')).toHaveCount(0);
+    await app.waitForSheetToClose();
   };
   await app.startWithArchives();
   await app.openTab('Circles');
@@ -58,9 +58,7 @@ test('circle detail without cuts or items', async ({
   t,
 }) => {
   await app.startWithArchives(['data']);
-  await checklist.openCircle(
-    edition.findCircle(({ spaceNo, side }) => spaceNo === 10 && side === 'a'),
-  );
+  await checklist.openCircle(edition.findCircleAt('A-10a'));
   await capture('long-name');
 
   await app.setDeviceState({ isStorageFailing: true });

@@ -1,5 +1,4 @@
 import { test } from '../support/screenshots';
-import { suspendDatabases } from '../support/suspendDatabases';
 
 test('circle list', async ({
   app,
@@ -19,8 +18,10 @@ test('circle list', async ({
     [6, 5],
     [9, 3],
   ] as const) {
-    await touch.longPress(checklist.getCircleButton(getCircle(index)));
-    await checklist.pickColor(colorIndex);
+    await checklist.setColor(
+      checklist.getCircleButton(getCircle(index)),
+      colorIndex,
+    );
   }
   await app.openTab('Checklist');
   await touch.tap(checklist.getTick(getCircle(6)));
@@ -41,7 +42,7 @@ test('circle list', async ({
   await app.getButton(`${t('catalog.district')}: `).tap();
   await capture('districts');
   await page.getByRole('dialog').getByRole('radio').last().tap();
-  await page.locator('[role=dialog]').waitFor({ state: 'detached' });
+  await app.waitForSheetToClose();
   await touch.tap(
     page
       .getByRole('radiogroup', { name: t('circles.blocks') })
@@ -56,7 +57,7 @@ test('circle list', async ({
   await capture('large-text');
 
   await app.setDeviceState({ textScale: 1 });
-  await suspendDatabases(page);
+  await app.setDeviceState({ queryFault: { type: 'stall' } });
   await page.getByRole('radio').first().tap();
   await capture('loading');
 });

@@ -12,14 +12,7 @@ test('map', async ({
   t,
   touch,
 }) => {
-  const findAt = (blockCode: string, spaceNo: number, side: string) =>
-    edition.findCircle(
-      circle =>
-        circle.blockCode === blockCode &&
-        circle.spaceNo === spaceNo &&
-        circle.side === side,
-    );
-  const featured = findAt('A', 12, 'b');
+  const featured = edition.findCircleAt('A-12b');
   const westCircle = edition.findCircle(({ district }) => district === '西');
   const wallCircles = edition.circles.filter(
     ({ day, blockCode, layout }) =>
@@ -32,13 +25,13 @@ test('map', async ({
 
   const circles = [
     featured,
-    findAt('A', 12, 'a'),
-    findAt('A', 9, 'b'),
-    findAt('B', 10, 'a'),
-    findAt('B', 14, 'b'),
-    findAt('B', 25, 'a'),
-    findAt('D', 4, 'a'),
-    findAt('E', 30, 'b'),
+    edition.findCircleAt('A-12a'),
+    edition.findCircleAt('A-9b'),
+    edition.findCircleAt('B-10a'),
+    edition.findCircleAt('B-14b'),
+    edition.findCircleAt('B-25a'),
+    edition.findCircleAt('D-4a'),
+    edition.findCircleAt('E-30b'),
     ...wallCircles.slice(0, 2),
     westCircle,
   ];
@@ -46,13 +39,15 @@ test('map', async ({
     await checklist.addCircle(circle, ((index * 4) % 9) + 1);
   }
   await app.openTab('Map');
-  await map.tapCut(findAt('A', 9, 'b'));
-  await expect(map.getTick(findAt('A', 9, 'b'))).toBeVisible();
+  await map.tapCut(edition.findCircleAt('A-9b'));
+  await expect(map.getTick(edition.findCircleAt('A-9b'))).toBeVisible();
   await app.getButton(t('map.next')).tap();
   await app.getButton(t('map.next')).tap();
   await expect(app.getButton(t('common.undo'))).toBeHidden();
   await capture('checked');
-  await capture('undo', { prepare: () => map.tapCut(findAt('A', 12, 'a')) });
+  await capture('undo', {
+    prepare: () => map.tapCut(edition.findCircleAt('A-12a')),
+  });
   await expect(app.getButton(t('common.undo'))).toBeHidden();
 
   await app.setDeviceState({ textScale: 1.5 });
@@ -76,10 +71,10 @@ test('map', async ({
     prepare: () => app.getButton(t('map.fit')).tap(),
   });
 
-  await map.selectOption('hall', formatHall(t, '1-3'));
+  await app.selectOption(t('catalog.hall'), formatHall(t, '1-3'));
   await capture('other-hall');
 
-  await map.selectOption('district', formatDistrict(t, '西'));
+  await app.selectOption(t('catalog.district'), formatDistrict(t, '西'));
   await map.tapCut(westCircle);
   await expect(map.getTick(westCircle)).toBeVisible();
   await expect(app.getButton(t('common.undo'))).toBeHidden();

@@ -1,7 +1,6 @@
 import { expect, test } from '../support/screenshots';
-import { suspendDatabases } from '../support/suspendDatabases';
 
-test('search', async ({ app, checklist, page, t, touch, edition, capture }) => {
+test('search', async ({ app, checklist, page, t, edition, capture }) => {
   async function captureQuery(
     name: string,
     query: string,
@@ -22,8 +21,7 @@ test('search', async ({ app, checklist, page, t, touch, edition, capture }) => {
   await app.openTab('Search');
   await page.getByRole('searchbox').fill('ねこ');
   const circle = edition.findCircle(({ name }) => name === 'ねこまた亭');
-  await touch.longPress(checklist.getCircleButton(circle));
-  await checklist.pickColor(1);
+  await checklist.setColor(checklist.getCircleButton(circle), 1);
   await capture('results');
 
   await captureQuery('space-code', '東A-12');
@@ -42,6 +40,6 @@ test('search', async ({ app, checklist, page, t, touch, edition, capture }) => {
 
   await app.setDeviceState({ textScale: 1 });
   await app.getButton(t('search.clear')).tap();
-  await suspendDatabases(page);
+  await app.setDeviceState({ queryFault: { type: 'stall' } });
   await captureQuery('loading', 'ねこ', page.getByRole('progressbar'));
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { CORS_HEADERS } from '../support/downloads';
 import { expect, test } from '../support/screenshots';
 import { CHECKLIST_URL } from '../support/sync';
 
@@ -49,7 +50,7 @@ test('section', async ({
       json: [],
       headers: {
         ETag: '"0"',
-        'Access-Control-Allow-Origin': '*',
+        ...CORS_HEADERS,
         'Access-Control-Expose-Headers': 'ETag',
       },
     }),

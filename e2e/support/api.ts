@@ -5,7 +5,7 @@ import type { components } from '@/api/generated';
 type Schemas = components['schemas'];
 type ChecklistEntry = Schemas['ChecklistEntryResponse'];
 
-export const SAMPLE_EDITION_ID = 'E101';
+const SAMPLE_EDITION_ID = 'E101';
 
 /** Reads and writes the sample edition as another phone of the same account would. */
 export class ApiClient {

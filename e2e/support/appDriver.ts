@@ -1,14 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import type { ArchiveKind } from '@/domain/editions';
 import type { TabParamList } from '@/navigation/routes';
+import { TOAST_DURATION_MS } from '@/stores/toast/store';
 import type { DeviceState } from '@dev/preview/device';
 
 import type { TestAccount } from './accounts';
 
 const DOWNLOAD_TIMEOUT_MS = 90_000;
 
-type ArchiveKind = 'data' | 'cuts' | 'items';
 type TabName = keyof TabParamList;
 type Login = Pick<TestAccount, 'email' | 'password'>;
 
@@ -59,9 +60,31 @@ export class AppDriver {
   async downloadArchive(kind: ArchiveKind): Promise<void> {
     const row = this.getDownloadRow(kind);
     await row.getByRole('button', { name: this.t('downloads.download') }).tap();
-    await expect(row).toContainText(this.t('downloads.ready'), {
-      timeout: DOWNLOAD_TIMEOUT_MS,
-    });
+    await this.waitForArchive(kind);
+  }
+
+  async waitForArchive(kind: ArchiveKind): Promise<void> {
+    await expect(this.getDownloadRow(kind)).toContainText(
+      this.t('downloads.ready'),
+      {
+        timeout: DOWNLOAD_TIMEOUT_MS,
+      },
+    );
+  }
+
+  /** Opens the selector that is labeled `title`, and picks `option` in its sheet. */
+  async selectOption(title: string, option: string): Promise<void> {
+    await this.getButton(`${title}: `).tap();
+    await this.page
+      .getByRole('dialog')
+      .getByRole('radio', { name: option })
+      .tap();
+    await this.waitForSheetToClose();
+  }
+
+  /** A closing sheet is hidden from role queries before it stops covering the screen. */
+  async waitForSheetToClose(): Promise<void> {
+    await expect(this.page.locator('[role=dialog]')).toHaveCount(0);
   }
 
   async openTab(name: TabName): Promise<void> {
@@ -74,8 +97,16 @@ export class AppDriver {
     }, changes);
   }
 
-  getSharedTexts(): Promise<string[]> {
-    return this.page.evaluate(() => window.sharedTexts);
+  /** Stops toasts and their Undo from expiring until the next start, so that slow steps cannot miss them. */
+  async disableToastExpiry(): Promise<void> {
+    await this.page.evaluate(durationMs => {
+      window.setTimeout = new Proxy(setTimeout, {
+        apply: (startTimer, _, parameters): unknown =>
+          parameters[1] === durationMs
+            ? 0
+            : Reflect.apply(startTimer, window, parameters),
+      });
+    }, TOAST_DURATION_MS);
   }
 
   getButton(name: string | RegExp): Locator {

@@ -27,14 +27,19 @@ export class ChecklistDriver {
 
   /** Ends on Search. */
   async addCircle(circle: CircleSummary, colorIndex: number): Promise<void> {
-    await this.touch.longPress(await this.searchCircle(circle));
+    await this.setColor(await this.searchCircle(circle), colorIndex);
+  }
+
+  /** Long-presses a cut or a row that is on screen, and picks the color. */
+  async setColor(button: Locator, colorIndex: number): Promise<void> {
+    await this.touch.longPress(button);
     await this.pickColor(colorIndex);
   }
 
   async pickColor(colorIndex: number): Promise<void> {
     const option = this.page.getByRole('radio', { name: `${colorIndex}: ` });
     await option.tap();
-    await expect(this.page.locator('[role=dialog]')).toHaveCount(0);
+    await this.app.waitForSheetToClose();
   }
 
   async openCircle(circle: CircleSummary): Promise<void> {

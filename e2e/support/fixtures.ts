@@ -112,7 +112,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await use(new Touch(await context.newCDPSession(page)));
   },
 
-  map: ({ page, t, touch }, use) => use(new MapDriver(page, t, touch)),
+  map: ({ page, touch }, use) => use(new MapDriver(page, touch)),
 
   emulatePhone: async ({ page }, use) => {
     await use(await createPhoneEmulator(page));

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
 import type { Circle, CircleSummary } from '@/domain/catalog';
 import { getCenter, type Point, type Rect } from '@/domain/map/geometry';
@@ -12,11 +11,10 @@ import type { Touch } from './touch';
 /** Longer than the time for which the map still counts as moving. */
 const SETTLE_MS = 200;
 
-/** The steps of the Map screen, in either language. */
+/** The steps of the Map screen. */
 export class MapDriver {
   constructor(
     private readonly page: Page,
-    private readonly t: TFunction,
     private readonly touch: Touch,
   ) {}
 
@@ -77,15 +75,5 @@ export class MapDriver {
 
   async tapCut(circle: CircleSummary): Promise<void> {
     await this.touch.tap(await this.getCutPoint(circle));
-  }
-
-  async selectOption(
-    selector: 'day' | 'district' | 'hall',
-    label: string,
-  ): Promise<void> {
-    const name = `${this.t(`catalog.${selector}`)}: `;
-    await this.page.getByRole('button', { name }).tap();
-    await this.page.getByRole('radio', { name: label }).tap();
-    await expect(this.page.locator('[role=dialog]')).toHaveCount(0);
   }
 }

@@ -3,13 +3,13 @@ import assert from 'node:assert/strict';
 import { strFromU8, unzipSync } from 'fflate';
 
 import type { components } from '@/api/generated';
-import type { Area, Block, Circle, Item } from '@/domain/catalog';
+import type { Area, Block, Circle, Item, Side } from '@/domain/catalog';
 
 import type { ApiClient } from './api';
 
 type Schemas = components['schemas'];
 
-export interface SampleCircle extends Circle {
+interface SampleCircle extends Circle {
   items: Item[];
 }
 
@@ -20,6 +20,8 @@ export interface SampleEdition {
   circles: SampleCircle[];
   /** Returns the first match, and throws when there is none. */
   findCircle(isMatch?: (circle: SampleCircle) => boolean): SampleCircle;
+  /** Returns the first circle at a space such as 'A-12b'. */
+  findCircleAt(space: `${string}-${number}${Side}`): SampleCircle;
 }
 
 function readArchive(archive: Uint8Array, pageDirectory: string) {
@@ -57,14 +59,21 @@ export async function readSampleEdition(
     };
   });
 
+  function findCircle(isMatch: (circle: SampleCircle) => boolean = () => true) {
+    const circle = circles.find(isMatch);
+    assert(circle, `No sample circle matches ${isMatch.toString()}`);
+    return circle;
+  }
+
   return {
     areas,
     blocks,
     circles,
-    findCircle(isMatch = () => true) {
-      const circle = circles.find(isMatch);
-      assert(circle, `No sample circle matches ${isMatch.toString()}`);
-      return circle;
-    },
+    findCircle,
+    findCircleAt: space =>
+      findCircle(
+        ({ blockCode, spaceNo, side }) =>
+          `${blockCode}-${spaceNo}${side}` === space,
+      ),
   };
 }

@@ -2,14 +2,11 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { CDPSession, Locator } from '@playwright/test';
 
+import { getCenter, type Point } from '@/domain/map/geometry';
+
 const LONG_PRESS_MS = 900;
 const MOVE_STEP_COUNT = 12;
 const PINCH_RADIUS = 40;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** An element, whose center is touched, or a point of the viewport. */
 type Target = Locator | Point;
@@ -24,7 +21,7 @@ async function resolvePoint(target: Target): Promise<Point> {
   if (box === null) {
     throw new Error(`${target.toString()} is not visible`);
   }
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  return getCenter(box);
 }
 
 /** Gestures made of the touch events that a touchscreen produces. */

@@ -19,7 +19,6 @@ export function createPreviewAdapters(): Adapters {
     new Worker(`${location.origin}/sqliteWorker.js`, { type: 'module' }),
   );
   const fileTree = new FileTree(openEntries(), sqlite);
-  window.sharedTexts = [];
 
   return {
     databases: createDatabaseFactory(fileTree, sqlite),
@@ -50,7 +49,6 @@ export function createPreviewAdapters(): Adapters {
     },
     share: {
       shareText(text) {
-        window.sharedTexts.push(text);
         console.info(`Share sheet:\n${text}`);
         return Promise.resolve();
       },

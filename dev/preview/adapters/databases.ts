@@ -3,7 +3,7 @@ import type { Remote } from 'comlink';
 import type { DatabaseFactory } from '@/platform/types';
 import { createStrictDatabaseFactory } from '@dev/sqlite/createStrictDatabaseFactory';
 
-import { assertStorageWritable } from '../device';
+import { applyQueryFault, assertStorageWritable } from '../device';
 import type { FileTree } from '../storage/fileTree';
 import type { SqliteWorker } from '../storage/sqliteWorker';
 
@@ -34,7 +34,8 @@ export function createDatabaseFactory(
     const poolFileName = await ensurePoolFileName(fileTree, path);
     await sqlite.open(poolFileName);
     return {
-      execute(sql, parameters) {
+      async execute(sql, parameters) {
+        await applyQueryFault(sql);
         if (WRITE_STATEMENT.test(sql)) {
           assertStorageWritable();
         }

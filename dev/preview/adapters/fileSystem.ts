@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 
 import type { FileSystem, UnzipOptions } from '@/platform/types';
 
-import { getDeviceState } from '../device';
+import { assertFileUriAvailable, getDeviceState } from '../device';
 import { type Entry, FILES_URL_PREFIX } from '../storage/entries';
 import type { FileTree } from '../storage/fileTree';
 
@@ -38,7 +38,10 @@ async function extractArchive(
 
 export function createFileSystem(fileTree: FileTree): FileSystem {
   return {
-    getUri: path => location.origin + FILES_URL_PREFIX + encodeURI(path),
+    getUri(path) {
+      assertFileUriAvailable();
+      return location.origin + FILES_URL_PREFIX + encodeURI(path);
+    },
     getFileSize: path => fileTree.getSize(path),
     getFreeBytes: () => Promise.resolve(getDeviceState().freeBytes),
     readText: async path => (await fileTree.readFile(path)).text(),
