@@ -9,6 +9,8 @@ const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/bench'];
 module.exports = {
   // With an empty cache, a file's first test also transforms React Native's lazy modules.
   testTimeout: 120_000,
+  // The timer that expires an Undo outlives the last test by up to 4 seconds.
+  openHandlesTimeout: 5_000,
   projects: [
     {
       roots,

@@ -56,6 +56,8 @@ export const test = base.extend<ScreenshotFixtures>({
         await page.emulateMedia({ colorScheme: variant.colorScheme });
         await emulatePhone(variant.size);
         await options?.prepare?.();
+        // A restart in `prepare` resets the safe-area insets.
+        await emulatePhone(variant.size);
         await waitUntilPainted(page);
         await page.screenshot({
           path: getPath(testInfo.project.name, variant),
