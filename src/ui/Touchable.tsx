@@ -12,6 +12,9 @@ import {
 } from 'react-native-gesture-handler';
 import { opacities } from '@/theme/tokens';
 
+// TalkBack presses a native button at (0, 0), which Gesture Handler's Pressable discards as outside its bounds.
+const ORIGIN_HIT_SLOP = { top: 1, left: 1 };
+
 interface StaticProps {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -45,6 +48,7 @@ export function GestureTouchable({
       role="button"
       // Only core components translate aria-label, and this one is a native button.
       accessibilityLabel={props['aria-label']}
+      hitSlop={ORIGIN_HIT_SLOP}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />
