@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -26,6 +25,7 @@ import type { Adapters } from '@/platform/types';
 import { createServices } from '@/services/createServices';
 import { createStores } from '@/stores/createStores';
 import { Screen } from '@/ui/Screen';
+import { SheetProvider } from '@/ui/SheetProvider';
 
 interface Props {
   apiUrl: string;
@@ -91,10 +91,10 @@ export function LaunchedApp() {
         {hasFailed ? (
           <StartupError onRetry={() => void startApp()} />
         ) : (
-          <PortalProvider>
+          <SheetProvider>
             <RootNavigator />
             <CircleSheets />
-          </PortalProvider>
+          </SheetProvider>
         )}
       </ErrorBoundary>
     </AppearanceProvider>

@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { configure, render } from '@testing-library/react-native';
@@ -11,10 +10,22 @@ import { AppearanceProvider } from '@/components/AppearanceProvider';
 import { CircleSheets } from '@/components/CircleSheets';
 import { AppContext } from '@/hooks/appContext';
 import { CatalogGate } from '@/navigation/CatalogGate';
+import { SheetProvider } from '@/ui/SheetProvider';
 import type { TestApp } from './launchTestApp';
+
+const LAST_FRAME_MS = 50;
 
 // Screens wait for a real server and real SQLite, which a busy machine slows down.
 configure({ asyncUtilTimeout: 15_000 });
+
+// That I/O completes between a test's steps, where no `act` call can enclose it. Tests wait for
+// its results with `findBy` and `waitFor`, so React must not expect every update inside `act`.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+// Unmounting schedules a Reanimated frame, which must run before Jest removes the globals.
+afterAll(() => new Promise(resolve => setTimeout(resolve, LAST_FRAME_MS)));
 
 const Stack = createNativeStackNavigator();
 
@@ -51,7 +62,7 @@ export function renderScreen(
       settings={app.stores.settings.getState().values}
       locale={app.adapters.locale}
     >
-      <PortalProvider>
+      <SheetProvider>
         <NavigationContainer>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Screen" initialParams={routeParams}>
@@ -62,7 +73,7 @@ export function renderScreen(
           </Stack.Navigator>
         </NavigationContainer>
         <CircleSheets />
-      </PortalProvider>
+      </SheetProvider>
     </AppearanceProvider>,
   );
 }

@@ -1,5 +1,4 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
@@ -14,17 +13,26 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/theme/theme';
 import { durations, radius, spacing } from '@/theme/tokens';
+import { SheetBackdrop } from './SheetBackdrop';
+import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
 const ANIMATION = { duration: durations.long };
 
-// bottom-sheet takes its footer as a component, which remounts unless it is a stable one.
-const FooterContext = createContext<ReactNode>(null);
+// bottom-sheet takes its backdrop and footer as components, which remount unless they are stable ones.
+const PartsContext = createContext<Pick<Props, 'footer' | 'onClose'> | null>(
+  null,
+);
 
 interface Props {
   isOpen: boolean;
@@ -47,6 +55,15 @@ export function Sheet(props: Props) {
   if (props.isOpen && props !== openProps) {
     setOpenProps(props);
   }
+  useSheetRegistration(props.isOpen);
+
+  // The screen's keyboard would cover the sheet, and the sheet's keyboard would outlast it.
+  useEffect(() => {
+    if (props.isOpen) {
+      Keyboard.dismiss();
+      return () => Keyboard.dismiss();
+    }
+  }, [props.isOpen]);
 
   useEffect(() => {
     if (props.isOpen) {
@@ -86,7 +103,15 @@ function MountedSheet({
     }
   }, [isOpen]);
 
+  // Neither phone platform announces role="dialog".
   useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -95,7 +120,7 @@ function MountedSheet({
       },
     );
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isOpen, onClose]);
 
   return (
     <View
@@ -106,7 +131,7 @@ function MountedSheet({
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <FooterContext value={footer}>
+      <PartsContext value={{ footer, onClose }}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -143,26 +168,22 @@ function MountedSheet({
             </BottomSheetScrollView>
           )}
         </BottomSheet>
-      </FooterContext>
+      </PartsContext>
     </View>
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
-  const { t } = useTranslation();
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
+  const parts = useContext(PartsContext);
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
+    parts && (
+      <SheetBackdrop animatedIndex={animatedIndex} onPress={parts.onClose} />
+    )
   );
 }
 
 function Footer(props: BottomSheetFooterProps) {
-  const footer = useContext(FooterContext);
+  const footer = useContext(PartsContext)?.footer;
   return <BottomSheetFooter {...props}>{footer}</BottomSheetFooter>;
 }
 

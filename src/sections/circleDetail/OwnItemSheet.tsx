@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { SaveErrorBanner } from '@/components/SaveErrorBanner';
 import type { CircleReference } from '@/domain/checklist';
 import {
@@ -43,7 +42,6 @@ export function OwnItemSheet({ isOpen, onClose, reference, purchase }: Props) {
   useEffect(() => reset(getInput(purchase)), [purchase, reset]);
 
   function closeSheet() {
-    Keyboard.dismiss();
     setHasFailed(false);
     onClose();
   }
