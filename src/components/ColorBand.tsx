@@ -8,12 +8,13 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-/** A strip in a checklist color, with the color's number. */
+/** A strip in a checklist color, with the color's number. Hidden from screen readers: the parent names the color. */
 export function ColorBand({ colorIndex, style }: Props) {
   const { fill, onFill } = checklistColors[colorIndex];
   return (
     <View
       testID="color-band"
+      aria-hidden
       style={[styles.band, { backgroundColor: fill }, style]}
     >
       <Text

@@ -4,6 +4,7 @@ import { radius, sizes, spacing } from '@/theme/tokens';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface Props {
   icon: IconName;
@@ -15,6 +16,7 @@ interface Props {
 /** An inline notice or error. */
 export function Banner({ icon, message, isError = false, action }: Props) {
   const styles = useStyles();
+  useVoiceOverAnnouncement(isError ? message : undefined);
   return (
     <View
       role={isError ? 'alert' : 'status'}

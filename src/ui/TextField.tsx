@@ -10,6 +10,7 @@ import {
   typography,
 } from '@/theme/tokens';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -33,6 +34,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  useVoiceOverAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (

@@ -4,11 +4,13 @@ import { sumChanges, type ChangeCounts } from '@/domain/checklistMerge';
 import { MAX_EXPORTED_ENTRY_COUNT } from '@/domain/mergeBase';
 import type { SyncFailure, SyncOutcome } from '@/stores/sync/types';
 import { Banner } from '@/ui/Banner';
+import { useVoiceOverAnnouncement } from '@/ui/useVoiceOverAnnouncement';
 
 export function OutcomeBanners({ outcome }: { outcome: SyncOutcome }) {
   const { t } = useTranslation();
   const { failure, wasRolledBack } = outcome;
   const summary = formatSummary(t, outcome);
+  useVoiceOverAnnouncement(summary);
   return (
     <>
       {failure && (
