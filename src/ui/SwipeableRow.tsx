@@ -28,7 +28,15 @@ export function SwipeableRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The action mounts only while it is revealed, which keeps closed rows cheap and hides it from screen readers.
   const [revealedKey, setRevealedKey] = useState<number | null>(null);
-  useEffect(() => swipeableRef.current?.reset(), [recyclingKey]);
+  const wasRecycledOpen = revealedKey !== null && revealedKey !== recyclingKey;
+
+  useEffect(() => {
+    if (wasRecycledOpen) {
+      // `reset` skips the animation, and only `close` disables the tap gesture that cancels presses in an open row.
+      swipeableRef.current?.reset();
+      swipeableRef.current?.close();
+    }
+  }, [wasRecycledOpen]);
 
   const renderAction = () => (
     <View style={styles.actionFrame}>

@@ -39,7 +39,11 @@ function DistrictFilter() {
     useShallow(view => view.districtCounts),
   );
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      horizontal
+      scrollsToTop={false}
+      showsHorizontalScrollIndicator={false}
+    >
       <View
         role="radiogroup"
         aria-label={t('catalog.district')}

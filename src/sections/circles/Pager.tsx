@@ -126,7 +126,8 @@ function PageFrame({ pageIndex, position, isCurrent, children }: FrameProps) {
   }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>
-      <View aria-hidden={!isCurrent} style={styles.page}>
+      {/* A collapsable view would reparent the page's list when aria-hidden changes. */}
+      <View collapsable={false} aria-hidden={!isCurrent} style={styles.page}>
         {children}
       </View>
     </Animated.View>
