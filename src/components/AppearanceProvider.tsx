@@ -1,6 +1,6 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import type { Settings } from '@/domain/preferences';
 import { createI18n, resolveLanguage } from '@/i18n/i18n';
 import type { Locale } from '@/platform/types';
@@ -23,6 +23,14 @@ export function AppearanceProvider({ settings, locale, children }: Props) {
     locale.getLanguageCodes(),
   );
   const i18n = useMemo(() => createI18n(language), [language]);
+
+  // Native controls, such as the share sheet and the text selection menu, follow this override only.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      settings.appearance === 'system' ? 'auto' : settings.appearance,
+    );
+  }, [settings.appearance]);
+
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeContext value={isDark ? darkTheme : lightTheme}>
