@@ -51,17 +51,22 @@ export function CutDrawing({
       <Rect {...SHADOW} rx={CORNER_RADIUS + 2} fill={colors.shadow} />
       <Rect {...FRAME} rx={CORNER_RADIUS} fill={fill} />
       <Rect {...IMAGE} rx={4} fill={colors.background} />
-      {uri === null ? (
-        <NameLines name={circle.name} />
-      ) : (
-        <Image
-          {...IMAGE}
-          href={{ uri }}
-          opacity={isVisited ? opacities.visited : 1}
-          preserveAspectRatio="none"
-        />
+      {/* An SVG image reports no load error, so the name lies beneath it. */}
+      <NameLines name={circle.name} />
+      {uri !== null && (
+        <Image {...IMAGE} href={{ uri }} preserveAspectRatio="none" />
       )}
-      {isVisited && <Tick />}
+      {isVisited && (
+        <>
+          <Rect
+            {...IMAGE}
+            rx={4}
+            fill={colors.background}
+            fillOpacity={1 - opacities.visited}
+          />
+          <Tick />
+        </>
+      )}
       <Circle cx={16} cy={BAND_CENTER_Y} r={10} fill={onFill} />
       <CenteredText x={16} y={BAND_CENTER_Y} size={17} fill={fill}>
         {String(colorIndex)}
@@ -73,7 +78,7 @@ export function CutDrawing({
   );
 }
 
-/** Takes the place of a cut that is missing or not downloaded. */
+/** Takes the place of a cut that is missing, unreadable or not downloaded. */
 function NameLines({ name }: { name: string }) {
   const { colors } = useTheme();
   const lines = wrapName(name);
