@@ -40,6 +40,11 @@ export function listenToEvents(
     signal.addEventListener('abort', closeSocket);
 
     socket.onopen = () => {
+      // Android ignores `close` while the socket is connecting.
+      if (signal.aborted) {
+        closeSocket();
+        return;
+      }
       const message: Schemas['AuthenticationMessage'] = { accessToken };
       socket.send(JSON.stringify(message));
     };
