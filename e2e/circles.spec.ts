@@ -177,3 +177,18 @@ test('the day and the block are restored after a restart', async ({
   await expect(page.getByRole('button', { name: 'Day: Day 2' })).toBeVisible();
   await expect(getBlockButtons(page).last()).toBeInViewport();
 });
+
+test('a tap on the backdrop closes the color picker', async ({
+  app,
+  checklist,
+  page,
+  touch,
+  edition,
+}) => {
+  await touch.longPress(checklist.getCircleButton(edition.findCircle()));
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await app.getButton('Close').tap({ position: { x: 100, y: 100 } });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
