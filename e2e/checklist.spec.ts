@@ -127,3 +127,29 @@ test('scrolls the title away under large text on a small phone', async ({
   await expect(title).not.toBeInViewport();
   await expect(checklist.getRows().nth(2)).toBeInViewport();
 });
+
+test('opens a circle from a row that was recycled while swiped open', async ({
+  app,
+  checklist,
+  edition,
+  page,
+  touch,
+}) => {
+  const swipedCircle = edition.findCircle();
+  const otherCircle = edition.findCircle(({ spaceNo }) => spaceNo === 2);
+  await app.startWithArchives(['data']);
+  await checklist.addCircle(swipedCircle, 1);
+  await checklist.addCircle(otherCircle, 2);
+  await app.openTab('Checklist');
+  await touch.swipe(checklist.getRow(swipedCircle), 'left');
+  await expect(app.getButton('Remove')).toBeVisible();
+
+  // Retries because Chromium drops a tap that closely follows a swipe.
+  await expect(async () => {
+    await page.getByRole('checkbox', { name: '2: Color 2' }).tap();
+    await expect(checklist.getRows()).toHaveCount(1, { timeout: 1000 });
+  }).toPass();
+  await checklist.getRow(otherCircle).tap();
+
+  await expect(app.getButton('Mark as visited')).toBeVisible();
+});
