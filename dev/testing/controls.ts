@@ -21,3 +21,13 @@ export function getTab(label: string) {
 export function openTab(label: string): Promise<void> {
   return pressControl('tab', new RegExp(label));
 }
+
+/** Runs one of the element's custom actions, as a screen reader does. */
+export async function runAccessibilityAction(
+  element: Parameters<typeof fireEvent>[0],
+  actionName: string,
+): Promise<void> {
+  await fireEvent(element, 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}

@@ -45,7 +45,7 @@ export class AppDriver {
   }
 
   /** Submits the sign-in page. `button` opens it, and defaults to that of the Sign-in screen. */
-  async signIn(login: Login = this.account, button?: Locator): Promise<void> {
+  async signIn(login = this.account, button?: Locator): Promise<void> {
     const popupPromise = this.page.waitForEvent('popup');
     await (button ?? this.getButton(this.t('signIn.button'))).tap();
     const popup = await popupPromise;

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { addCircle, failTransactions } from '@dev/testing/checklistSteps';
 import { silenceWarnings } from '@dev/testing/silenceWarnings';
+import { runAccessibilityAction } from '@dev/testing/controls';
 import { renderApp } from '@dev/testing/render';
 import { startTestApp } from '@dev/testing/startTestApp';
 
@@ -31,10 +32,9 @@ it('asks before removing a circle whose memo could not be saved', async () => {
   await act(() =>
     memoDrafts.getState().editMemo(checklist.getState().scope, reference, 'Hi'),
   );
-  await fireEvent(
+  await runAccessibilityAction(
     await screen.findByRole('button', { name: /Alpha/ }),
-    'accessibilityAction',
-    { nativeEvent: { actionName: 'remove' } },
+    'remove',
   );
   expect(await screen.findByText('Remove this circle?')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import {
   getEntry,
   saveMemo,
 } from '@dev/testing/checklistSteps';
-import { pressControl } from '@dev/testing/controls';
+import { pressControl, runAccessibilityAction } from '@dev/testing/controls';
 import { renderScreen } from '@dev/testing/render';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { ChecklistScreen } from './ChecklistScreen';
@@ -33,10 +33,7 @@ async function startWithEntries(circleIds, options) {
 
 const renderChecklist = app => renderScreen(app, <ChecklistScreen />);
 const getRow = name => screen.getByRole('button', { name: new RegExp(name) });
-const requestRemoval = name =>
-  fireEvent(getRow(name), 'accessibilityAction', {
-    nativeEvent: { actionName: 'remove' },
-  });
+const requestRemoval = name => runAccessibilityAction(getRow(name), 'remove');
 
 it('shows the empty state without entries', async () => {
   await renderChecklist(await startWithEntries([]));

@@ -11,9 +11,9 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { addCircle, getEntry, saveMemo } from '@dev/testing/checklistSteps';
-import { pressControl } from '@dev/testing/controls';
+import { pressControl, runAccessibilityAction } from '@dev/testing/controls';
+import { failNextCatalogQuery } from '@dev/testing/failNextCatalogQuery';
 import { renderScreen } from '@dev/testing/render';
-import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { CirclesScreen } from './CirclesScreen';
 
@@ -38,9 +38,7 @@ const findCut = name => screen.findByRole('button', { name: new RegExp(name) });
 const findTitle = code =>
   screen.findByRole('heading', { name: `Block ${code}` });
 const runAction = async (name, actionName) =>
-  fireEvent(await findCut(name), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
+  runAccessibilityAction(await findCut(name), actionName);
 
 async function renderCircles(app) {
   await renderScreen(app, <CirclesScreen />);
@@ -236,11 +234,7 @@ describe('cuts', () => {
 
 it('offers Retry when a block cannot be read', async () => {
   const app = await startApp();
-  const { database } = app.stores.catalog.getState().catalog;
-  silenceWarnings();
-  jest
-    .spyOn(database, 'execute')
-    .mockRejectedValueOnce(new Error('disk I/O error'));
+  failNextCatalogQuery(app);
   await renderScreen(app, <CirclesScreen />);
 
   await pressControl('button', 'Retry');

@@ -1,6 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addCircle, getEntry } from '@dev/testing/checklistSteps';
-import { pressButton, pressControl } from '@dev/testing/controls';
+import {
+  pressButton,
+  pressControl,
+  runAccessibilityAction,
+} from '@dev/testing/controls';
+import { failNextCatalogQuery } from '@dev/testing/failNextCatalogQuery';
 import { tapMap } from '@dev/testing/mapSteps';
 import {
   ASTER_CUT,
@@ -8,7 +13,6 @@ import {
   findDetail,
   openMap,
 } from '@dev/testing/openMap';
-import { silenceWarnings } from '@dev/testing/silenceWarnings';
 
 async function selectOption(selector, option) {
   await pressButton(new RegExp(`^${selector}: `));
@@ -38,12 +42,8 @@ describe('opening', () => {
   });
 
   it('offers Retry when the hall cannot be read', async () => {
-    silenceWarnings();
     const app = await openMap();
-    const { database } = app.stores.catalog.getState().catalog;
-    jest
-      .spyOn(database, 'execute')
-      .mockRejectedValueOnce(new Error('disk I/O error'));
+    failNextCatalogQuery(app);
 
     await selectOption('District', 'West');
     await pressButton('Retry');
@@ -120,12 +120,9 @@ describe('card', () => {
   it('lets a screen reader mark its circle as visited', async () => {
     const app = await openMap([1]);
 
-    await fireEvent(
+    await runAccessibilityAction(
       screen.getByRole('button', { name: /Aster.*Next/ }),
-      'accessibilityAction',
-      {
-        nativeEvent: { actionName: 'visit' },
-      },
+      'visit',
     );
 
     expect(

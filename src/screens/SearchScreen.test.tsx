@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFixtureEdition } from '@dev/sampleEditions/fixtureEdition';
 import { addCircle, saveMemo } from '@dev/testing/checklistSteps';
 import { pressControl } from '@dev/testing/controls';
+import { failNextCatalogQuery } from '@dev/testing/failNextCatalogQuery';
 import { renderScreen } from '@dev/testing/render';
-import { silenceWarnings } from '@dev/testing/silenceWarnings';
 import { startTestApp } from '@dev/testing/startTestApp';
 import { SearchScreen } from './SearchScreen';
 
@@ -146,11 +146,7 @@ describe('results', () => {
 
   it('offers Retry when the search fails', async () => {
     const app = await startApp();
-    const { database } = app.stores.catalog.getState().catalog;
-    silenceWarnings();
-    jest
-      .spyOn(database, 'execute')
-      .mockRejectedValueOnce(new Error('disk I/O error'));
+    failNextCatalogQuery(app);
     await renderSearch(app);
     await typeQuery('豆');
 
