@@ -49,6 +49,8 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles(colors => ({
   track: {
     flexDirection: 'row',
+    // Under large text, truncated labels such as "Da…" would all read the same.
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radius.chip,
     backgroundColor: colors.fill,

@@ -11,7 +11,7 @@ export const common: Translation<typeof english> = {
   save: '保存',
   undo: '元に戻す',
   couldNotSave: '保存できませんでした',
-  couldNotLoad: '端末のデータを読み込めませんでした',
+  couldNotLoad: '端末のデータを読み込めません',
   noConnection: '接続できません',
   crashTitle: '問題が発生しました',
   crashMessage: 'チェックリストはこの端末に保存されています。',
