@@ -1,21 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { selectWithRetry } from './support/selectWithRetry';
 
 const getTitle = (page: Page, code: string) =>
   page.getByRole('heading', { name: `Block ${code}`, exact: true });
 
 const getBlockButtons = (page: Page) =>
   page.getByRole('radiogroup', { name: 'Blocks' }).getByRole('radio');
-
-/** Retries because Chromium drops a tap that closely follows a swipe or a scroll. */
-async function selectLastBlock(page: Page) {
-  const button = getBlockButtons(page).last();
-  await expect(async () => {
-    await button.tap();
-    await expect(button).toBeChecked({ timeout: 1000 });
-  }).toPass();
-}
 
 test.beforeEach(async ({ app }) => {
   await app.startWithArchives(['data']);
@@ -39,7 +31,7 @@ test('acceptance 3: a swipe shows the next block, and then the next district', a
     ratio: 1,
   });
 
-  await selectLastBlock(page);
+  await selectWithRetry(getBlockButtons(page).last());
   await touch.swipe(pager, 'left');
 
   await expect(getTitle(page, 'あ')).toBeVisible();
@@ -168,7 +160,7 @@ test('the day and the block are restored after a restart', async ({
   page,
 }) => {
   await app.selectOption('Day', 'Day 2');
-  await selectLastBlock(page);
+  await selectWithRetry(getBlockButtons(page).last());
   const title = await getBlockButtons(page).last().getAttribute('aria-label');
 
   await app.start();

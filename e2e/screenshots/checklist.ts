@@ -1,5 +1,6 @@
 import { serveDataWithoutCircle } from '../support/downloads';
 import { expect, test } from '../support/screenshots';
+import { selectWithRetry } from '../support/selectWithRetry';
 
 const MEMO = 'Two copies, one for my sister.\nSells out early 🔥';
 
@@ -62,7 +63,7 @@ test('checklist', async ({
   });
 
   await touch.swipe(checklist.getRow(edition.findCircleAt('A-1b')), 'right');
-  await checklist.getTick(edition.findCircleAt('A-1b')).tap();
+  await selectWithRetry(checklist.getTick(edition.findCircleAt('A-1b')));
   await checklist.getTick(featured).tap();
   await page.getByRole('checkbox', { name: t('checklist.hideVisited') }).tap();
   await expect(page.getByText(t('checklist.allVisited'))).toBeVisible();
