@@ -94,8 +94,11 @@ test('unpacking, cancelled and untested format', async ({
 });
 
 test('account and sheets', async ({ app, capture, page, t }) => {
-  const closeSheet = (label: string) =>
-    tapButton(page.getByRole('dialog'), label);
+  async function closeSheet(label: string) {
+    await tapButton(page.getByRole('dialog'), label);
+    await app.waitForSheetToClose();
+  }
+
   await app.startWithArchives(['data']);
   await tapButton(app.getDownloadRow('data'), t('common.delete'));
   await capture('delete');

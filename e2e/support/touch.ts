@@ -4,8 +4,7 @@ import type { CDPSession, Locator } from '@playwright/test';
 
 import { getCenter, type Point } from '@/domain/map/geometry';
 
-// Above Chromium's own threshold of one second, below which the release also sends a click.
-const LONG_PRESS_MS = 1300;
+const LONG_PRESS_MS = 900;
 const MOVE_STEP_COUNT = 12;
 const PINCH_RADIUS = 40;
 
