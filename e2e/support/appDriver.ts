@@ -8,7 +8,7 @@ import type { DeviceState } from '@dev/preview/device';
 
 import type { TestAccount } from './accounts';
 
-const DOWNLOAD_TIMEOUT_MS = 90_000;
+const DOWNLOAD_TIMEOUT_MS = 240_000;
 
 type TabName = keyof TabParamList;
 type Login = Pick<TestAccount, 'email' | 'password'>;

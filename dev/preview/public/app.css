@@ -59,3 +59,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, a covered screen keeps its layout. Without one, its lists would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
