@@ -58,8 +58,11 @@ test('checklist', async ({
 
   await page.getByRole('checkbox', { name: '1: ' }).tap();
   await capture('swiped', {
-    prepare: () =>
-      touch.swipe(checklist.getRow(edition.findCircleAt('A-1b')), 'left'),
+    prepare: async () => {
+      // A change of the window size remounts the list.
+      await page.waitForTimeout(500);
+      await touch.swipe(checklist.getRow(edition.findCircleAt('A-1b')), 'left');
+    },
   });
 
   await touch.swipe(checklist.getRow(edition.findCircleAt('A-1b')), 'right');

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { useState } from 'react';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { pressButton } from '@dev/testing/controls';
 import { renderScreen } from '@dev/testing/render';
@@ -63,4 +63,35 @@ it('closes when VoiceOver activates the backdrop', async () => {
     'accessibilityTap',
   );
   expect(screen.queryByText('Content')).not.toBeOnTheScreen();
+});
+
+it('keeps a sheet mounted when the sheet before it finishes closing', async () => {
+  const onMount = jest.fn();
+  function SecondContent() {
+    useEffect(onMount, []);
+    return <Text>Second content</Text>;
+  }
+  function TwoSheets() {
+    const [step, setStep] = useState(1);
+    return (
+      <>
+        <Sheet isOpen={step === 1} onClose={() => setStep(2)} title="First">
+          <Text>First content</Text>
+        </Sheet>
+        <Sheet isOpen={step === 2} onClose={() => setStep(3)} title="Second">
+          <SecondContent />
+        </Sheet>
+      </>
+    );
+  }
+  await renderScreen(await startTestApp({ kinds: [] }), <TwoSheets />);
+
+  await pressButton('Close');
+
+  await waitFor(() =>
+    expect(
+      screen.queryByText('First content', { includeHiddenElements: true }),
+    ).toBeNull(),
+  );
+  expect(onMount).toHaveBeenCalledTimes(1);
 });

@@ -9,6 +9,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useId,
   useRef,
   useState,
   type ReactNode,
@@ -56,6 +57,8 @@ export function Sheet(props: Props) {
     setOpenProps(props);
   }
   useSheetRegistration(props.isOpen);
+  // The portal host renders an array, so without a key one sheet would inherit another's position.
+  const key = useId();
 
   // The screen's keyboard would cover the sheet, and the sheet's keyboard would outlast it.
   useEffect(() => {
@@ -76,7 +79,7 @@ export function Sheet(props: Props) {
   return (
     openProps && (
       <Portal>
-        <MountedSheet {...openProps} isOpen={props.isOpen} />
+        <MountedSheet key={key} {...openProps} isOpen={props.isOpen} />
       </Portal>
     )
   );
